@@ -1,0 +1,16 @@
+export * from './Button.tsx';
+export * from './Choice.tsx';
+export * from './Dialog.tsx';
+export * from './EmptyState.tsx';
+export * from './Field.tsx';
+export * from './Layout.tsx';
+export * from './ListRow.tsx';
+export * from './Logo.tsx';
+export * from './Page.tsx';
+export * from './Skeleton.tsx';
+export * from './Spinner.tsx';
+export * from './Status.tsx';
+export * from './Table.tsx';
+export * from './Tabs.tsx';
+export * from './Text.tsx';
+export type * from './tone.ts';
