@@ -1,0 +1,9 @@
+extern crate std;
+
+mod authorization;
+mod boundaries;
+mod constructor;
+mod fixture;
+mod invariants;
+mod payouts;
+mod transitions;
