@@ -1,0 +1,13 @@
+// The package roots would bundle all 18 Inter styles and every icon font.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { FONTS } from './theme';
+
+export const FONT_ASSETS = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};
