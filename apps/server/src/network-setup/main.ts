@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+
+import { toDecimal } from '@tramo/domain';
+
+import { configSchema } from '../config/config.ts';
+import { prepareNetwork } from './prepare-network.ts';
+
+const settingsSchema = configSchema.pick({
+  PUBLIC_URL: true,
+  STELLAR_RPC_URL: true,
+  STELLAR_NETWORK_PASSPHRASE: true,
+  ARBITER_ACCOUNT: true,
+  FEE_ACCOUNT: true,
+  FEE_SIGNER_SECRET: true,
+  CHANNEL_SECRET: true,
+  CHANNEL_COUNT: true,
+  MAX_NETWORK_FEE: true,
+});
+
+async function runCommand(wasmPath: string | undefined): Promise<void> {
+  if (!wasmPath) throw new Error('Pass the path of escrow.wasm as the first argument');
+  const { data: settings, error } = settingsSchema.safeParse(process.env, {
+    error: ({ input }) => (input === undefined ? 'is required' : undefined),
+  });
+  if (error)
+    throw new Error(error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'));
+
+  const result = await prepareNetwork({
+    rpcUrl: settings.STELLAR_RPC_URL,
+    passphrase: settings.STELLAR_NETWORK_PASSPHRASE,
+    wasm: await readFile(wasmPath),
+    feeAccount: settings.FEE_ACCOUNT,
+    feeSignerSecret: settings.FEE_SIGNER_SECRET,
+    channelSecret: settings.CHANNEL_SECRET,
+    channelCount: settings.CHANNEL_COUNT,
+  });
+
+  console.log(`# Escrow code: ${result.wasWasmUploaded ? 'uploaded' : 'already present'}
+# XLM asset contract: ${result.wasNativeContractDeployed ? 'deployed' : 'already present'}
+# Channel accounts: ${settings.CHANNEL_COUNT} (${result.createdChannelCount} new)
+
+# Server setting
+ESCROW_WASM_HASH=${result.wasmHash}
+
+# App build settings
+EXPO_PUBLIC_API_URL=${settings.PUBLIC_URL}
+EXPO_PUBLIC_NETWORK_PASSPHRASE="${settings.STELLAR_NETWORK_PASSPHRASE}"
+EXPO_PUBLIC_ESCROW_WASM_HASH=${result.wasmHash}
+EXPO_PUBLIC_ARBITER_ACCOUNT=${settings.ARBITER_ACCOUNT}
+EXPO_PUBLIC_FEE_ACCOUNT=${settings.FEE_ACCOUNT}
+EXPO_PUBLIC_MAX_NETWORK_FEE=${toDecimal(settings.MAX_NETWORK_FEE)}`);
+}
+
+await runCommand(process.argv[2]).catch((error: Error) => {
+  console.error(`The network was not prepared:\n${error.message}`);
+  process.exitCode = 1;
+});
