@@ -3,7 +3,7 @@ import { InputError } from './input-error.ts';
 export const SHARE_CODE_LENGTH = 10;
 /** Crockford base32, which omits I, L, O and U. */
 const SHARE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const LINK_PATH_PATTERN = /\/a\/([0-9A-Z-]+)/;
+const LINK_PATH_PATTERN = /\/a\/([0-9a-z-]+)/i;
 
 /** Encodes 5 bits of each of the `SHARE_CODE_LENGTH` bytes in `randomBytes`. */
 export function encodeShareCode(randomBytes: Uint8Array): string {
