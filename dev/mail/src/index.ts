@@ -1,0 +1,1 @@
+export { type MailFault, MailServer, type ReceivedEmail } from './mail-server.ts';
