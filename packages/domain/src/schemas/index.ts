@@ -1,5 +1,6 @@
 export * from './account.ts';
 export * from './activity.ts';
+export * from './admin-availability.ts';
 export * from './agreement.ts';
 export * from './auth.ts';
 export * from './availability.ts';

@@ -1,0 +1,19 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { TimeColumn } from '../database/columns.ts';
+
+@Entity('fiat_rates')
+export class FiatRateEntity {
+  @PrimaryColumn('text')
+  assetId: string;
+
+  @PrimaryColumn('text')
+  currency: string;
+
+  /** Units of `currency` per unit of the asset, as a decimal string. */
+  @Column('numeric')
+  rate: string;
+
+  /** Network time, which is what the app compares it with. */
+  @TimeColumn()
+  updatedAt: Date;
+}
