@@ -1,0 +1,46 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import type { WalletStorage } from '../storage/wallet-storage';
+import { ApiError } from './api-error';
+
+/** Increment when a cached response changes shape: the stored cache is then discarded. */
+const CACHE_FORMAT_VERSION = '1';
+const MAX_RETRY_COUNT = 2;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isTransient = error instanceof ApiError && (error.status === null || error.status >= 500);
+  return isTransient && failureCount < MAX_RETRY_COUNT;
+}
+
+// A query whose latest refetch failed still holds the data that an offline launch needs.
+function shouldPersist(query: Query): boolean {
+  return query.state.data !== undefined && query.meta?.persist !== false;
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { gcTime: 24 * 60 * 60 * 1000, retry: shouldRetry },
+    // By default an offline mutation is queued and runs later, when the user no longer expects it.
+    mutations: { networkMode: 'always' },
+    hydrate: { queries: { gcTime: Infinity } },
+  },
+});
+
+/** Restores the cache from `storage` and keeps saving it. The returned function stops that and empties it. */
+export async function attachQueryCache(storage: WalletStorage): Promise<() => void> {
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersist, shouldDehydrateMutation: () => false },
+  });
+  // The persister discards an unreadable cache, and the next responses rebuild it.
+  await restoration.catch(() => undefined);
+  return () => {
+    unsubscribe();
+    queryClient.clear();
+  };
+}

@@ -1,0 +1,52 @@
+import { deriveKeypair, type Keypair } from '@tramo/stellar';
+
+import { requestPin, runSystemPrompt } from '../../stores/lock-store';
+import { startRecovery } from '../../stores/wallet-store';
+import { getServices } from '../registry';
+import { walletRecord, type LocalWallet } from './records';
+import { decryptMnemonic, requireDeviceKey, requireWallet } from './vault';
+
+/**
+ * Revokes the device guard once the phone has no lock. The revocation is stored, because anyone
+ * who holds a phone without a lock can enrol a new one.
+ */
+export async function validateGuard(wallet: LocalWallet): Promise<LocalWallet> {
+  if (wallet.guard.type !== 'device' || (await getServices().deviceUnlock.getType()) !== 'none')
+    return wallet;
+  const revokedWallet: LocalWallet = { ...wallet, guard: { type: 'revoked' } };
+  await walletRecord.write(revokedWallet);
+  return revokedWallet;
+}
+
+export function authenticateOnDevice(reason: string): Promise<boolean> {
+  return runSystemPrompt(() => getServices().deviceUnlock.authenticate(reason));
+}
+
+async function requestKey({ guard }: LocalWallet, reason: string): Promise<Uint8Array | null> {
+  switch (guard.type) {
+    case 'pin':
+      return requestPin(guard, reason);
+    case 'device':
+      return (await authenticateOnDevice(reason)) ? requireDeviceKey() : null;
+    case 'revoked':
+      startRecovery('deviceLockRemoved');
+      return null;
+  }
+}
+
+/** Resolves to null if the user cancels, or if the secret is unreadable and recovery has started. */
+export async function unlockMnemonic(reason: string): Promise<string | null> {
+  try {
+    const wallet = await validateGuard(await requireWallet());
+    const key = await requestKey(wallet, reason);
+    return key && decryptMnemonic(wallet, key);
+  } catch {
+    startRecovery('keyUnreadable');
+    return null;
+  }
+}
+
+export async function unlockKeypair(reason: string): Promise<Keypair | null> {
+  const mnemonic = await unlockMnemonic(reason);
+  return mnemonic === null ? null : deriveKeypair(mnemonic);
+}

@@ -1,0 +1,27 @@
+// Imported first: it removes the login from the address before the router reads that address.
+import { launchParameters } from './launch-parameters';
+
+import '@expo/metro-runtime';
+import { registerApp } from '@tramo/mobile/src/register-app';
+import { registerServices } from '@tramo/mobile/src/services/registry';
+import { writeVault } from '@tramo/mobile/src/services/vault/vault';
+import { saveSession } from '@tramo/mobile/src/stores/session-store';
+import { deriveKeypair } from '@tramo/stellar';
+
+import { phoneLog, setControls } from './phone-state';
+import { createBrowserServices, push } from './services';
+
+/** Stores what onboarding and sign-in would have stored. */
+async function installLogin(): Promise<void> {
+  const { mnemonic, token, pin } = launchParameters;
+  if (!mnemonic || !token) return;
+  const { publicKey } = deriveKeypair(mnemonic);
+  const details = { publicKey, backupConfirmed: true, createdAt: new Date().toISOString() };
+  await writeVault(details, mnemonic, pin ? { type: 'pin', pin } : { type: 'device' });
+  await saveSession({ level: 'user', token, publicKey });
+}
+
+const services = createBrowserServices();
+window.phone = { log: phoneLog, setControls, emitPush: push.emit };
+registerServices(services);
+void installLogin().then(() => registerApp(services));
