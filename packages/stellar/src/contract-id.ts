@@ -1,5 +1,6 @@
-import { hexToBytes } from '@noble/hashes/utils.js';
-import { hashForNetwork } from './network-hash.ts';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { getNetworkId } from './network-id.ts';
 import { encodeStrKey } from './strkey.ts';
 import { toAsset } from './xdr/basic-types.ts';
 import { toScAddress } from './xdr/contract-values.ts';
@@ -7,7 +8,8 @@ import { ContractIdPreimage, PreimageType } from './xdr/host-functions.ts';
 import { EnvelopeType } from './xdr/transaction.ts';
 
 function getContractId(preimage: ContractIdPreimage, passphrase: string): string {
-  const hash = hashForNetwork(passphrase, EnvelopeType.contractId, ContractIdPreimage.encode(preimage));
+  const typeTag = EnvelopeType.encode(EnvelopeType.contractId);
+  const hash = sha256(concatBytes(typeTag, getNetworkId(passphrase), ContractIdPreimage.encode(preimage)));
   return encodeStrKey('contract', hash);
 }
 

@@ -1,7 +1,8 @@
+import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import type { TransactionParameters } from '@tramo/domain/schemas';
-import { hashForNetwork } from '../network-hash.ts';
+import { getNetworkId } from '../network-id.ts';
 import { toAccountId } from '../xdr/basic-types.ts';
 import { OperationType } from '../xdr/operations.ts';
 import {
@@ -108,8 +109,7 @@ export function buildTransaction(
     })),
   });
   const bytes = concatBytes(body, encodeExtension(operations, parameters.sorobanData));
-  return {
-    bytes,
-    hash: bytesToHex(hashForNetwork(plan.network.passphrase, EnvelopeType.transaction, bytes)),
-  };
+  const typeTag = EnvelopeType.encode(EnvelopeType.transaction);
+  const signaturePayload = concatBytes(getNetworkId(plan.network.passphrase), typeTag, bytes);
+  return { bytes, hash: bytesToHex(sha256(signaturePayload)) };
 }
