@@ -1,0 +1,14 @@
+import 'reflect-metadata';
+import { createApp } from './app.ts';
+import { ConfigError, loadConfig } from './config/config.ts';
+import { TasksService } from './tasks/tasks.service.ts';
+
+try {
+  const config = loadConfig(process.env);
+  const app = await createApp(config);
+  await app.listen(config.PORT, config.HOST);
+  app.get(TasksService).startAll();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}
