@@ -20,3 +20,4 @@ export * from './share-code.ts';
 export * from './terms-validation.ts';
 export * from './text.ts';
 export * from './time.ts';
+export * from './reserve.ts';
