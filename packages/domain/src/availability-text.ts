@@ -1,5 +1,12 @@
 import { getAssetCode } from './asset.ts';
-import type { Feature, Market, Platform, UnavailableReason, UnavailableSubject } from './availability.ts';
+import type {
+  AvailabilitySubject,
+  Feature,
+  Market,
+  Platform,
+  UnavailableReason,
+  UnavailableSubject,
+} from './availability.ts';
 import { getCountryName } from './countries.ts';
 
 export const FEATURE_NAMES: Record<Feature, string> = {
@@ -12,6 +19,10 @@ export const FEATURE_NAMES: Record<Feature, string> = {
 };
 
 export const PLATFORM_NAMES: Record<Platform, string> = { ios: 'iOS', android: 'Android' };
+
+export function getSubjectName(subject: AvailabilitySubject): string {
+  return 'feature' in subject ? FEATURE_NAMES[subject.feature] : getAssetCode(subject.assetId);
+}
 
 /** Returns a caption such as "Not offered in Mexico". */
 export function describeUnavailableReason(reason: UnavailableReason, market: Market): string {
@@ -29,6 +40,5 @@ export function describeUnavailableReason(reason: UnavailableReason, market: Mar
 
 /** Returns a message such as "EURC: Not offered in Mexico." */
 export function describeUnavailableSubject({ subject, reason }: UnavailableSubject, market: Market): string {
-  const subjectName = 'feature' in subject ? FEATURE_NAMES[subject.feature] : getAssetCode(subject.assetId);
-  return `${subjectName}: ${describeUnavailableReason(reason, market)}.`;
+  return `${getSubjectName(subject)}: ${describeUnavailableReason(reason, market)}.`;
 }

@@ -16,6 +16,7 @@ export * from './hashes.ts';
 export * from './input-error.ts';
 export * from './next-step.ts';
 export * from './partner-fees.ts';
+export * from './rule-changes.ts';
 export * from './share-code.ts';
 export * from './terms-validation.ts';
 export * from './text.ts';

@@ -1,6 +1,7 @@
-import { Controller, Get, Header } from '@nestjs/common';
-import { type AvailabilityConfig } from '@tramo/domain/schemas';
+import { Controller, Get } from '@nestjs/common';
+import { type AvailabilityConfig, availabilityConfigSchema } from '@tramo/domain/schemas';
 import { Access } from '../auth/access.decorator.ts';
+import { Endpoint } from '../common/endpoint.decorator.ts';
 import { AvailabilityService } from './availability.service.ts';
 
 @Controller('availability')
@@ -9,7 +10,7 @@ export class AvailabilityController {
 
   @Get()
   @Access('public')
-  @Header('Cache-Control', 'no-cache')
+  @Endpoint('Get the assets, features, partners and rates of every country', availabilityConfigSchema)
   getConfig(): Promise<AvailabilityConfig> {
     return this.availability.getConfig();
   }

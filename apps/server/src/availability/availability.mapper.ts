@@ -1,13 +1,9 @@
-import { AMOUNT_DECIMALS, getAssetCode, getAssetIssuer, toDecimal } from '@tramo/domain';
-import type { Asset, AvailabilityRule, FiatRate } from '@tramo/domain/schemas';
+import { AMOUNT_DECIMALS, getAssetCode, getAssetIssuer, normalizeRule, toDecimal } from '@tramo/domain';
+import type { Asset, FiatRate } from '@tramo/domain/schemas';
 import type { AssetEntity } from './asset.entity.ts';
 import type { FiatRateEntity } from './fiat-rate.entity.ts';
 
-export function mapRule({ enabled, enabledCountries, enabledPlatforms }: AvailabilityRule): AvailabilityRule {
-  return { enabled, enabledCountries, enabledPlatforms };
-}
-
-export function mapAsset(asset: AssetEntity): Asset {
+export function toAsset(asset: AssetEntity): Asset {
   return {
     id: asset.id,
     code: getAssetCode(asset.id),
@@ -15,10 +11,10 @@ export function mapAsset(asset: AssetEntity): Asset {
     name: asset.name,
     decimals: AMOUNT_DECIMALS,
     sponsorshipMinimum: asset.sponsorshipMinimum === null ? null : toDecimal(asset.sponsorshipMinimum),
-    ...mapRule(asset),
+    ...normalizeRule(asset),
   };
 }
 
-export function mapFiatRate({ assetId, currency, rate, updatedAt }: FiatRateEntity): FiatRate {
+export function toFiatRate({ assetId, currency, rate, updatedAt }: FiatRateEntity): FiatRate {
   return { assetId, currency, rate, updatedAt: updatedAt.toISOString() };
 }

@@ -8,12 +8,12 @@ import {
   type Market,
 } from '@tramo/domain';
 import type { Asset, AvailabilityConfig } from '@tramo/domain/schemas';
-import { DataSource, type EntityManager } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { ApiException } from '../common/api.exception.ts';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
 import { AssetEntity } from './asset.entity.ts';
-import { mapAsset, mapFiatRate } from './availability.mapper.ts';
+import { toAsset, toFiatRate } from './availability.mapper.ts';
 import { FeatureRuleEntity } from './feature-rule.entity.ts';
 import { FiatRateEntity } from './fiat-rate.entity.ts';
 import { PartnerEntity } from './partner.entity.ts';
@@ -25,22 +25,22 @@ import { PartnerEntity } from './partner.entity.ts';
 @Injectable()
 export class AvailabilityService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly manager: EntityManager,
     @InjectConfig() private readonly config: Config,
   ) {}
 
   /** Includes disabled assets, which users may still hold. */
-  async listAssets(manager: EntityManager = this.dataSource.manager): Promise<Asset[]> {
+  async listAssets(manager = this.manager): Promise<Asset[]> {
     const assets = await manager.find(AssetEntity, { order: { createdAt: 'ASC', id: 'ASC' } });
-    return assets.map(mapAsset);
+    return assets.map(toAsset);
   }
 
-  async findAsset(assetId: string, manager: EntityManager = this.dataSource.manager): Promise<Asset | null> {
+  async findAsset(assetId: string, manager = this.manager): Promise<Asset | null> {
     const asset = await manager.findOneBy(AssetEntity, { id: assetId });
-    return asset && mapAsset(asset);
+    return asset && toAsset(asset);
   }
 
-  async getRules(manager: EntityManager = this.dataSource.manager): Promise<AvailabilityRules> {
+  async getRules(manager = this.manager): Promise<AvailabilityRules> {
     const features = await manager.find(FeatureRuleEntity);
     return {
       assets: await this.listAssets(manager),
@@ -53,10 +53,10 @@ export class AvailabilityService {
 
   async getConfig(): Promise<AvailabilityConfig> {
     const rules = await this.getRules();
-    const rates = await this.dataSource.manager.find(FiatRateEntity, {
+    const rates = await this.manager.find(FiatRateEntity, {
       order: { currency: 'ASC', assetId: 'ASC' },
     });
-    return { operatorFeeRate: this.config.OPERATOR_FEE_RATE, ...rules, rates: rates.map(mapFiatRate) };
+    return { operatorFeeRate: this.config.OPERATOR_FEE_RATE, ...rules, rates: rates.map(toFiatRate) };
   }
 
   /** Throws 403 `not_available`, naming the first of `subjects` that is not offered in `market`. */

@@ -1,9 +1,11 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { TimeColumn } from '../database/columns.ts';
+import { AssetEntity } from './asset.entity.ts';
 
 @Entity('fiat_rates')
 export class FiatRateEntity {
   @PrimaryColumn('text')
+  @ForeignKey(() => AssetEntity, { onDelete: 'CASCADE' })
   assetId: string;
 
   @PrimaryColumn('text')

@@ -3,7 +3,6 @@ import { DECIMAL_PATTERN, toStroops } from '../amount.ts';
 import { FEATURES, PLATFORMS } from '../availability.ts';
 import {
   assetSchema,
-  type AvailabilityRule,
   availabilityRuleSchema,
   fiatRateSchema,
   partnerAssetSchema,
@@ -15,23 +14,6 @@ const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;
-}
-
-function sortDistinct(values: readonly string[]): string[] {
-  return [...new Set(values)].sort();
-}
-
-/** Returns the stored form of `rule`, in which equivalent rules are deeply equal. */
-export function normalizeRule(rule: AvailabilityRule): AvailabilityRule {
-  return {
-    enabled: rule.enabled,
-    enabledCountries: sortDistinct(rule.enabledCountries),
-    enabledPlatforms: PLATFORMS.filter((platform) => rule.enabledPlatforms.includes(platform)),
-  };
-}
-
-export function areRulesEqual(left: AvailabilityRule, right: AvailabilityRule): boolean {
-  return JSON.stringify(normalizeRule(left)) === JSON.stringify(normalizeRule(right));
 }
 
 export const assetUpdateSchema = assetSchema.pick({ name: true, sponsorshipMinimum: true });
@@ -107,7 +89,7 @@ const partnerAssetInputSchema = partnerAssetSchema.refine(
 );
 
 export const partnerInputSchema = partnerSchema.omit({ id: true }).extend({
-  countries: partnerSchema.shape.countries.overwrite(sortDistinct),
+  countries: partnerSchema.shape.countries.overwrite((countries) => [...new Set(countries)].sort()),
   methods: partnerSchema.shape.methods.overwrite((methods) => [...new Set(methods)]),
   url: partnerSchema.shape.url.regex(/^[^\p{C}\s]*$/u, 'Enter an address without spaces.'),
   assets: z

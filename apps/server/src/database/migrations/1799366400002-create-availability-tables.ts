@@ -6,7 +6,7 @@ export class CreateAvailabilityTables1799366400002 implements MigrationInterface
       CREATE TABLE assets (
         id text PRIMARY KEY,
         name text NOT NULL,
-        sponsorship_minimum numeric CHECK (sponsorship_minimum >= 0),
+        sponsorship_minimum numeric,
         enabled boolean NOT NULL,
         enabled_countries text[] NOT NULL,
         enabled_platforms text[] NOT NULL,
@@ -28,7 +28,7 @@ export class CreateAvailabilityTables1799366400002 implements MigrationInterface
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         name text NOT NULL,
         description text NOT NULL,
-        feature text NOT NULL REFERENCES feature_rules,
+        feature text NOT NULL,
         countries text[] NOT NULL,
         methods text[] NOT NULL,
         assets jsonb NOT NULL,
@@ -39,7 +39,7 @@ export class CreateAvailabilityTables1799366400002 implements MigrationInterface
       CREATE TABLE fiat_rates (
         asset_id text NOT NULL REFERENCES assets ON DELETE CASCADE,
         currency text NOT NULL,
-        rate numeric NOT NULL CHECK (rate > 0),
+        rate numeric NOT NULL,
         updated_at timestamptz(3) NOT NULL,
         PRIMARY KEY (asset_id, currency)
       );
