@@ -2,7 +2,7 @@ use proptest::prelude::*;
 use proptest::test_runner::{Config, RngSeed};
 
 use super::fixture::{Call, Fixture, ALL_CALLS, AMOUNTS, DAY, OPERATOR_FEE, START_TIME, TOTAL};
-use super::std::{format, vec::Vec};
+use super::std::vec::Vec;
 use crate::{Outcome, Status};
 
 #[derive(Clone, Debug)]

@@ -90,7 +90,7 @@ fn a_payout_that_cannot_be_received_reverts() {
 #[test]
 fn a_reverted_payout_can_be_repeated() {
     let fixture = create_with_deauthorized_provider();
-    fixture.try_invoke(Call::Approve, 0).unwrap_err();
+    assert!(fixture.try_invoke(Call::Approve, 0).is_err());
     fixture
         .issuer()
         .set_authorized(&fixture.terms.provider, &true);
@@ -103,7 +103,7 @@ fn a_reverted_payout_can_be_repeated() {
 #[test]
 fn a_reverted_payout_blocks_no_other_milestone() {
     let fixture = create_with_deauthorized_provider();
-    fixture.try_invoke(Call::Approve, 0).unwrap_err();
+    assert!(fixture.try_invoke(Call::Approve, 0).is_err());
 
     fixture.invoke(Call::Refund, 1).unwrap();
 
