@@ -14,6 +14,7 @@ const FIXED_COLORS = {
   onProtected: '#FFFFFF',
   onProtectedSecondary: '#CDEBDB',
   onProtectedSuccess: '#6BF0AE',
+  onProtectedWarning: '#FFD585',
   onProtectedDanger: '#FFA59E',
   assetDollar: '#2775CA',
   assetEuro: '#5B4BD1',
@@ -96,6 +97,7 @@ export const SIZES = {
   touchTarget: 44,
   button: 52,
   actionCircle: 56,
+  tabBar: 56,
   slider: 64,
   heroIcon: 76,
   thumbnail: 92,
@@ -135,6 +137,7 @@ export const TYPOGRAPHY = {
   address: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 21, letterSpacing: 0.2 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 14, fontWeight: 'normal' },
   pill: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: FONTS.bold,

@@ -4,7 +4,7 @@ const SLOW_REQUEST_MS = 10_000;
 
 interface ConnectionState {
   slowRequestCount: number;
-  /** True if the latest request got no response, or a gateway error. */
+  /** True if the latest request got no response from the server. */
   isServerUnreachable: boolean;
 }
 

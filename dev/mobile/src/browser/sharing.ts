@@ -19,6 +19,8 @@ export const sharing: SharingService = {
     saveDownload(name, uri);
   },
 
+  openFile: (file) => sharing.shareFile(file),
+
   async shareContent({ name, mimeType, content, encoding }) {
     phoneLog.shares.push({ name, mimeType, content });
     const data = encoding === 'base64' ? `;base64,${content}` : `,${encodeURIComponent(content)}`;

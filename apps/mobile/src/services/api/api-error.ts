@@ -28,13 +28,18 @@ export class ApiError extends Error {
 /** The result has no `cause`, because an axios error holds the session token in its request headers. */
 export function createApiError(error: unknown): ApiError {
   const response = isAxiosError<Partial<ErrorBody> | null>(error) ? error.response : undefined;
-  if (!response) return new ApiError(null, { code: 'unreachable', message: UNREACHABLE_MESSAGE });
-  // A proxy in front of the server answers with a body of its own.
-  const { code, message, fields } = response.data ?? {};
-  if (code && message) return new ApiError(response.status, { code, message, fields });
-  return new ApiError(response.status, { code: 'unexpected_response', message: UNEXPECTED_MESSAGE });
+  const status = response?.status ?? null;
+  const { code, message, fields } = response?.data ?? {};
+  if (code && message) return new ApiError(status, { code, message, fields });
+  // A response without the server's error body came from a proxy or a captive portal.
+  return new ApiError(status, { code: 'unreachable', message: UNREACHABLE_MESSAGE });
 }
 
-export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === null || error.status >= 500);
+}
+
+/** Returns a message for the user, preferring the server's message about `fieldName`. */
+export function getErrorMessage(error: unknown, fieldName = ''): string {
+  return error instanceof ApiError ? (error.fields[fieldName] ?? error.message) : UNEXPECTED_MESSAGE;
 }

@@ -7,7 +7,6 @@ import { createApiError } from './api-error';
 import { recordNetworkTime } from './network-time';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const GATEWAY_ERROR_STATUSES = [502, 503, 504];
 
 export const api = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -45,10 +44,7 @@ async function handleFailure(failure: { config?: InternalAxiosRequestConfig }): 
   const request = failure.config;
   if (request) finishCallbacks.get(request)?.();
   const error = createApiError(failure);
-  if (!isCancel(failure)) {
-    const isServerUnreachable = error.status === null || GATEWAY_ERROR_STATUSES.includes(error.status);
-    useConnectionStore.setState({ isServerUnreachable });
-  }
+  if (!isCancel(failure)) useConnectionStore.setState({ isServerUnreachable: error.code === 'unreachable' });
   // A request that was sent with an earlier token says nothing about the current session.
   const usedCurrentToken = request?.headers.Authorization === getRequestHeaders().Authorization;
   if (error.code === 'session_invalid' && usedCurrentToken) await expireSession();

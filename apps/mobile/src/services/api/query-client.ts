@@ -3,15 +3,14 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { WalletStorage } from '../storage/wallet-storage';
-import { ApiError } from './api-error';
+import { isTransientError } from './api-error';
 
 /** Increment when a cached response changes shape: the stored cache is then discarded. */
 const CACHE_FORMAT_VERSION = '1';
 const MAX_RETRY_COUNT = 2;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
-  const isTransient = error instanceof ApiError && (error.status === null || error.status >= 500);
-  return isTransient && failureCount < MAX_RETRY_COUNT;
+  return isTransientError(error) && failureCount < MAX_RETRY_COUNT;
 }
 
 // A query whose latest refetch failed still holds the data that an offline launch needs.

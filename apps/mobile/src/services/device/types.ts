@@ -101,6 +101,8 @@ export interface SharingService {
   shareText(text: string): Promise<void>;
   /** Opens the system sheet that previews, saves or sends the file. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Shows the file in the system's viewer. */
+  openFile(file: LocalFile): Promise<void>;
   shareContent(content: FileContent): Promise<void>;
   sharePdf(document: { name: string; html: string }): Promise<void>;
 }

@@ -1,10 +1,12 @@
 import { deriveKeypair, type Keypair } from '@tramo/stellar';
 
-import { requestPin, runSystemPrompt } from '../../stores/lock-store';
+import { requestPin, runSystemPrompt, useLockStore } from '../../stores/lock-store';
 import { startRecovery } from '../../stores/wallet-store';
 import { getServices } from '../registry';
 import { walletRecord, type LocalWallet } from './records';
 import { decryptMnemonic, requireDeviceKey, requireWallet } from './vault';
+
+export const APP_UNLOCK_REASON = 'Unlock Tramo';
 
 /**
  * Revokes the device guard once the phone has no lock. The revocation is stored, because anyone
@@ -49,4 +51,8 @@ export async function unlockMnemonic(reason: string): Promise<string | null> {
 export async function unlockKeypair(reason: string): Promise<Keypair | null> {
   const mnemonic = await unlockMnemonic(reason);
   return mnemonic === null ? null : deriveKeypair(mnemonic);
+}
+
+export async function unlockApp(): Promise<void> {
+  if (await unlockMnemonic(APP_UNLOCK_REASON)) useLockStore.setState({ isLocked: false });
 }

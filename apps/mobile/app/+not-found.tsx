@@ -1,0 +1,1 @@
+export { InvalidLinkScreen as default } from '../src/components/app/invalid-link-screen';

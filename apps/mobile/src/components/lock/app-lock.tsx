@@ -1,0 +1,59 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { SIZES } from '../../constants/theme';
+import { useAppStage } from '../../hooks/use-app-stage';
+import { useAutoLock } from '../../hooks/use-auto-lock';
+import { useTheme } from '../../hooks/useTheme';
+import { unlockApp } from '../../services/vault/unlock';
+import { useLockStore } from '../../stores/lock-store';
+import { Logo } from '../ui';
+import { LockScreen } from './lock-screen';
+import { Overlay } from './overlay';
+import { PinPrompt } from './pin-prompt';
+
+/**
+ * Draws the lock screen, the PIN prompt and the app switcher's cover over `children`.
+ * They are not routes, so the open screen and its unsaved text are still there after an unlock.
+ */
+export function AppLock({ children }: PropsWithChildren): ReactNode {
+  const { colors } = useTheme();
+  const { isCovered } = useAutoLock();
+  const stage = useAppStage();
+  const pinRequest = useLockStore((state) => state.pinRequest);
+  const isLocked = useLockStore((state) => state.isLocked) && (stage === 'signIn' || stage === 'main');
+  const hasOverlay = isLocked || isCovered || pinRequest !== null;
+  const cancelPin = pinRequest && !isLocked ? () => pinRequest.resolve(null) : undefined;
+
+  useEffect(() => {
+    if (isLocked) void unlockApp();
+  }, [isLocked]);
+
+  return (
+    <>
+      <View
+        aria-hidden={hasOverlay}
+        collapsable={false}
+        style={[styles.content, hasOverlay && styles.hidden]}
+      >
+        {children}
+      </View>
+      {hasOverlay && (
+        <Overlay onBack={cancelPin ?? BackHandler.exitApp}>
+          {pinRequest ? <PinPrompt request={pinRequest} onCancel={cancelPin} /> : isLocked && <LockScreen />}
+          {isCovered && (
+            <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
+              <Logo size={SIZES.heroIcon} />
+            </View>
+          )}
+        </Overlay>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0 },
+  cover: { alignItems: 'center', justifyContent: 'center' },
+});

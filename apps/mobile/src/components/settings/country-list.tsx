@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { searchCountries } from '../../services/country-search';
+import { Divider, EmptyState, IconCircle, ListRow, TextField } from '../ui';
+
+interface CountryListProps {
+  selectedCode: string | null;
+  onSelect(code: string): void;
+}
+
+export function CountryList({ selectedCode, onSelect }: CountryListProps): ReactNode {
+  const { colors } = useTheme();
+  const [query, setQuery] = useState('');
+  const countries = searchCountries(query, selectedCode);
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        label="Search countries"
+        placeholder="Country name"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        key={query}
+        data={countries}
+        keyExtractor={(country) => country.code}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No country found"
+            message="Check the spelling, or try its English name."
+          />
+        }
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === countries.length - 1 && styles.lastRow,
+              { backgroundColor: colors.card },
+            ]}
+          >
+            {index > 0 && <Divider />}
+            <ListRow
+              title={item.name}
+              label={item.name}
+              leading={
+                <IconCircle text={item.code} tone={item.code === selectedCode ? 'accent' : 'neutral'} />
+              }
+              isSelected={item.code === selectedCode}
+              onPress={() => onSelect(item.code)}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginTop: SPACING.sm },
+  row: { paddingHorizontal: SPACING.lg },
+  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+});
