@@ -1,0 +1,78 @@
+import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { run, runMigrations, type Runner, Logger as WorkerLogger } from 'graphile-worker';
+import { EntityManager } from 'typeorm';
+import { InjectConfig } from '../config/config.module.ts';
+import type { Config } from '../config/config.ts';
+import { acquireTransactionLock } from '../database/advisory-lock.ts';
+import { type Mail, MailService } from '../mail/mail.service.ts';
+import { TasksService } from '../tasks/tasks.service.ts';
+
+const JOB_NAME = 'send_mail';
+const CONCURRENCY = 4;
+/** The backoff grows from 3 seconds to 6 hours, so the attempts span three weeks. */
+const MAX_ATTEMPTS = 100;
+/** Well above the SMTP timeouts: a job locked for longer belongs to a process that died. */
+const LOCK_TIMEOUT_SECONDS = 45;
+const RECOVERY_INTERVAL_MS = 5_000;
+
+/** Delivers emails at least once, as graphile-worker jobs. */
+@Injectable()
+export class MailQueueService implements OnModuleInit, OnModuleDestroy {
+  private readonly logger = new Logger(MailQueueService.name);
+  private runner: Runner | undefined;
+
+  constructor(
+    @InjectConfig() private readonly config: Config,
+    private readonly manager: EntityManager,
+    private readonly mail: MailService,
+    private readonly tasks: TasksService,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const options = { connectionString: this.config.DATABASE_URL, logger: this.createWorkerLogger() };
+    await this.manager.transaction(async (transaction) => {
+      await acquireTransactionLock(transaction, 'mail-queue-migrations');
+      await runMigrations(options);
+    });
+    this.runner = await run({
+      ...options,
+      concurrency: CONCURRENCY,
+      maxPoolSize: CONCURRENCY,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      taskList: { [JOB_NAME]: (payload) => this.mail.sendMail(payload as Mail) },
+    });
+    this.tasks.register({
+      name: 'mail-recovery',
+      intervalMs: RECOVERY_INTERVAL_MS,
+      run: () => this.unlockAbandonedJobs(),
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.runner?.stop();
+  }
+
+  /** The emails are sent only if `transaction` commits. */
+  async enqueueMails(transaction: EntityManager, mails: Mail[]): Promise<void> {
+    await transaction.query(
+      `SELECT FROM json_array_elements($1) AS mail, graphile_worker.add_job($2, mail, max_attempts => $3)`,
+      [JSON.stringify(mails), JOB_NAME, MAX_ATTEMPTS],
+    );
+  }
+
+  /** graphile-worker itself waits 4 hours, which is a sixth of the shortest review period. */
+  private async unlockAbandonedJobs(): Promise<void> {
+    await this.manager.query(
+      `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+       FROM graphile_worker.jobs WHERE locked_at < now() - make_interval(secs => $1)`,
+      [LOCK_TIMEOUT_SECONDS],
+    );
+  }
+
+  private createWorkerLogger(): WorkerLogger {
+    return new WorkerLogger(() => (level, message) => {
+      if (['error', 'warning'].includes(level)) this.logger.warn(message);
+    });
+  }
+}

@@ -1,0 +1,96 @@
+import type { Role } from '@tramo/domain';
+import type { NotificationType } from '@tramo/domain/schemas';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
+import { getPartyRole } from '../agreements/agreement-access.ts';
+import { AgreementEntity } from '../agreements/agreement.entity.ts';
+import { MilestoneEntity } from '../agreements/milestone.entity.ts';
+import { StatementEntity, type StatementKind } from '../disputes/statement.entity.ts';
+import { ProfileEntity } from '../profiles/profile.entity.ts';
+
+/** Something that happened to an agreement, and the parties to tell. */
+export interface Notice {
+  type: NotificationType;
+  agreementId: string;
+  milestoneId?: string | null;
+  /** The statement of a `statementAdded` notice. */
+  statementId?: string;
+  /** Public keys. */
+  recipients: string[];
+}
+
+/** One recipient's view of a notice, with the rows that its wording needs. */
+export interface NoticeContext {
+  type: NotificationType;
+  occurrenceKey: string;
+  role: Role;
+  recipient: Pick<ProfileEntity, 'publicKey' | 'email' | 'notificationPreferences'>;
+  counterpartyName: string | null;
+  agreement: AgreementEntity;
+  milestone: MilestoneEntity | undefined;
+  /** The delivery note, dispute reason or later statement that the notice is about. */
+  statementText: string | undefined;
+}
+
+const QUOTED_STATEMENT_KINDS: Partial<Record<NotificationType, StatementKind>> = {
+  delivered: 'delivery',
+  disputed: 'dispute',
+};
+
+export async function loadNoticeContexts(
+  manager: EntityManager,
+  notices: Notice[],
+): Promise<NoticeContext[]> {
+  const milestoneIds = Any(notices.flatMap((notice) => notice.milestoneId ?? []));
+  const agreements = await manager.findBy(AgreementEntity, {
+    id: Any(notices.map((notice) => notice.agreementId)),
+  });
+  const milestones = await manager.findBy(MilestoneEntity, { id: milestoneIds });
+  const statements = await manager.findBy(StatementEntity, {
+    milestoneId: milestoneIds,
+    confirmedAt: Not(IsNull()),
+  });
+  const profiles = await manager.findBy(ProfileEntity, {
+    publicKey: Any(agreements.flatMap((agreement) => [agreement.clientPubKey, agreement.providerPubKey])),
+  });
+
+  return agreements.flatMap((agreement) => {
+    const parties = profiles.filter((profile) => getPartyRole(agreement, profile.publicKey));
+    return notices
+      .filter((notice) => notice.agreementId === agreement.id)
+      .flatMap((notice) => {
+        const milestone = milestones.find(({ id }) => id === notice.milestoneId);
+        const statementText = statements.find((statement) => isQuotedBy(notice, statement))?.text;
+        return buildContexts(notice, parties, { agreement, milestone, statementText });
+      });
+  });
+}
+
+function buildContexts(
+  notice: Notice,
+  parties: ProfileEntity[],
+  subject: Pick<NoticeContext, 'agreement' | 'milestone' | 'statementText'>,
+): NoticeContext[] {
+  return parties
+    .filter((party) => notice.recipients.includes(party.publicKey))
+    .map((recipient) => ({
+      ...subject,
+      type: notice.type,
+      occurrenceKey: getOccurrenceKey(notice, subject.milestone),
+      role: recipient.publicKey === subject.agreement.clientPubKey ? 'client' : 'provider',
+      recipient,
+      counterpartyName: parties.find((party) => party !== recipient)?.displayName ?? null,
+    }));
+}
+
+/** A payout that goes on to fail for another reason is reported again. */
+function getOccurrenceKey(notice: Notice, milestone: MilestoneEntity | undefined): string {
+  const key = `${notice.type}:${notice.statementId ?? notice.milestoneId ?? notice.agreementId}`;
+  return notice.type === 'payoutFailed' ? `${key}:${milestone?.payoutProblem}` : key;
+}
+
+function isQuotedBy(notice: Notice, statement: StatementEntity): boolean {
+  if (notice.statementId) return statement.id === notice.statementId;
+  return (
+    statement.milestoneId === notice.milestoneId && statement.kind === QUOTED_STATEMENT_KINDS[notice.type]
+  );
+}
