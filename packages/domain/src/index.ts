@@ -22,3 +22,4 @@ export * from './terms-validation.ts';
 export * from './text.ts';
 export * from './time.ts';
 export * from './reserve.ts';
+export * from './escrow-terms.ts';
