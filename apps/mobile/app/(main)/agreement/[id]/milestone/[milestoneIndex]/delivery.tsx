@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { MilestoneLoader } from '../../../../../../src/components/milestones/milestone-loader';
+import { StatementForm } from '../../../../../../src/components/statements/statement-form';
+
+export default function RecordDeliveryScreen(): ReactNode {
+  return <MilestoneLoader>{(loaded) => <StatementForm kind="delivery" {...loaded} />}</MilestoneLoader>;
+}

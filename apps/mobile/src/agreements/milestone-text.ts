@@ -1,0 +1,65 @@
+import { isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
+import type { Milestone, PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
+import { TONES, type ColorName } from '../constants/theme';
+import { capitalizeText } from '../utils/text';
+import { describeNextStep, NEXT_STEP_ICONS } from './next-step-text';
+import { describeParty } from './parties';
+import type { TextContext } from './text-context';
+
+export const PENDING_ACTION_TEXTS: Record<MilestoneAction, string> = {
+  recordDelivery: 'Recording the delivery',
+  openDispute: 'Opening the dispute',
+  approve: 'Releasing the payment',
+  release: 'Releasing the payment',
+  resolve: 'Carrying out the decision',
+  refund: 'Sending the refund',
+  reclaim: 'Sending the refund',
+};
+
+export function describeSettlement({ settledBy }: Milestone, { role }: TextContext): string {
+  const causes: Record<SettlementAction, string> = {
+    approve: `Approved by ${describeParty('client', role)}`,
+    release: 'The review period ended',
+    resolve: 'Decided by an administrator',
+    refund: `Returned by ${describeParty('provider', role)}`,
+    reclaim: 'Not delivered in time',
+  };
+  return settledBy ? causes[settledBy] : 'Confirmed on the network';
+}
+
+/** Returns the line under a milestone's title. It has a color only while the milestone needs attention. */
+export function describeMilestone(
+  milestone: Milestone,
+  step: NextStep | null,
+  context: TextContext,
+): { subtitle: string; subtitleColor?: ColorName } {
+  const { format, now } = context;
+  const { status, settledAt, pendingAction, payoutProblem, deadline } = milestone;
+  if (isMilestoneSettled(status)) {
+    return { subtitle: settledAt ? `${status} · ${format.formatShortDate(settledAt, now)}` : status };
+  }
+  if (pendingAction) return { subtitle: `${PENDING_ACTION_TEXTS[pendingAction]}…`, subtitleColor: 'accent' };
+  if (payoutProblem) return { subtitle: `${status} · Payment on hold`, subtitleColor: 'warning' };
+
+  const dueText = `Due ${format.formatShortDate(deadline, now)}`;
+  if (!step) return { subtitle: dueText };
+  if (step.kind === 'deliver') return { subtitle: `${status} · ${dueText}` };
+  const { summary } = describeNextStep(step, context);
+  return {
+    subtitle: status === 'Pending' ? summary : `${status} · ${summary}`,
+    subtitleColor: TONES[NEXT_STEP_ICONS[step.kind].tone].foreground,
+  };
+}
+
+export function describePayoutProblem(problem: PayoutProblem, { role, assetCode }: TextContext): string {
+  const wallet = role === 'provider' ? 'your wallet' : 'the provider’s wallet';
+  const causes: Record<PayoutProblem, string> = {
+    accountMissing: `${wallet} isn’t active on the network`,
+    trustlineMissing: `${wallet} can’t receive ${assetCode} until it is added`,
+    trustlineFull: `${wallet} has reached its limit for ${assetCode}`,
+    recipientFrozen: `the issuer of ${assetCode} has frozen it in ${wallet}`,
+    escrowFrozen: `the issuer of ${assetCode} has frozen the contract’s balance`,
+    networkFailure: 'the network didn’t accept the payment',
+  };
+  return `${capitalizeText(causes[problem])}. The money stays in the contract, and we keep trying.`;
+}

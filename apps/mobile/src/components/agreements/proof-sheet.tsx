@@ -1,0 +1,62 @@
+import { getAssetCode, getAssetIssuer } from '@tramo/domain';
+import type { Agreement, Escrow } from '@tramo/domain/schemas';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../hooks/use-format';
+import { Address, CopyButton, KeyValueRow, ListRow, RowGroup, Sheet, Text } from '../ui';
+import { TransactionHashRow } from './transaction-hash-row';
+
+interface ProofSheetProps {
+  agreement: Agreement;
+  escrow: Escrow;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ProofSheet({
+  agreement: { assetId, contractId },
+  escrow,
+  ...sheetProps
+}: ProofSheetProps): ReactNode {
+  const format = useFormat();
+  const assetCode = getAssetCode(assetId);
+  const issuerRisk = getAssetIssuer(assetId)
+    ? ` The issuer of ${assetCode} can freeze it or take it back.`
+    : '';
+
+  return (
+    <Sheet title="Proof of deposit" {...sheetProps}>
+      <Text color="secondary">
+        A contract on the Stellar network holds this money, not Tramo. Anyone can check it there.
+      </Text>
+      <RowGroup>
+        <KeyValueRow label="Contract balance" value={format.formatAmount(escrow.balance, assetCode)} />
+        {contractId ? (
+          <KeyValueRow
+            label="Contract address"
+            trailing={<CopyButton value={contractId} label="Copy contract address" />}
+          >
+            <Address address={contractId} />
+          </KeyValueRow>
+        ) : null}
+        <TransactionHashRow
+          label={`Deposit · ${format.formatDateTime(escrow.fundedAt)}`}
+          hash={escrow.fundingTxHash}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="checkmark"
+          tone="success"
+          title="What protection covers"
+          subtitle="The contract pays only the client or the provider, and only by the agreed rules."
+        />
+        <ListRow
+          icon="close"
+          tone="warning"
+          title="What it doesn’t cover"
+          subtitle={`It doesn’t guarantee delivery, quality or the outcome of a dispute.${issuerRisk} Tramo is payment software, not a bank.`}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

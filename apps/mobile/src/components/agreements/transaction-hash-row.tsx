@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { CopyButton, KeyValueRow, Text } from '../ui';
+
+export function TransactionHashRow({ label, hash }: { label: string; hash: string }): ReactNode {
+  return (
+    <KeyValueRow label={label} trailing={<CopyButton value={hash} label="Copy transaction hash" />}>
+      <Text variant="captionStrong">{hash}</Text>
+    </KeyValueRow>
+  );
+}

@@ -1,0 +1,105 @@
+import { getAssetCode, TEXT_RULES, type FieldErrors } from '@tramo/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasMilestoneText, type MilestoneDraft, type OfferedDraft } from '../../agreements/agreement-draft';
+import { SPACING } from '../../constants/theme';
+import { updateAgreementDraft } from '../../stores/agreement-draft-store';
+import { Card, Divider, IconCircle, RowContent, Text, TextField } from '../ui';
+import { DeadlineField } from './deadline-field';
+import { DiscardButton } from './discard-button';
+
+interface MilestoneEditorProps {
+  draft: OfferedDraft;
+  milestone: MilestoneDraft;
+  index: number;
+  errors: FieldErrors;
+  now: Date;
+  onRemove: () => void;
+}
+
+export function MilestoneEditor({
+  draft,
+  milestone,
+  index,
+  errors,
+  now,
+  onRemove,
+}: MilestoneEditorProps): ReactNode {
+  const getError = (field: string): string | undefined => errors[`milestones.${index}.${field}`];
+
+  function updateMilestone(changes: Partial<MilestoneDraft>): void {
+    updateAgreementDraft({
+      milestones: draft.milestones.map((item, itemIndex) =>
+        itemIndex === index ? { ...item, ...changes } : item,
+      ),
+    });
+  }
+
+  const removeButton = (
+    <DiscardButton
+      label={`Remove milestone ${index + 1}`}
+      variant="inset"
+      hasText={hasMilestoneText(milestone)}
+      onDiscard={onRemove}
+    />
+  );
+  return (
+    <Card>
+      <RowContent
+        leading={<IconCircle text={String(index + 1)} tone="accent" />}
+        title={`Milestone ${index + 1}`}
+        trailing={draft.milestones.length > 1 && removeButton}
+      />
+      <Divider />
+      <View style={styles.fields}>
+        <TextField
+          isInset
+          label="Title"
+          placeholder="Logo and colors"
+          value={milestone.title}
+          onChangeText={(title) => updateMilestone({ title })}
+          error={getError('title')}
+          characterLimit={TEXT_RULES.milestoneTitle.maxLength}
+          returnKeyType="done"
+        />
+        <TextField
+          isInset
+          multiline
+          label="Deliverables"
+          placeholder="What exactly will be handed over? A dispute is decided on these words."
+          value={milestone.deliverables}
+          onChangeText={(deliverables) => updateMilestone({ deliverables })}
+          error={getError('deliverables')}
+          characterLimit={TEXT_RULES.deliverables.maxLength}
+        />
+        <TextField
+          isInset
+          label="Amount"
+          placeholder="0"
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+          value={milestone.amountText}
+          onChangeText={(amountText) => updateMilestone({ amountText })}
+          error={getError('amount')}
+          trailing={
+            <Text variant="rowTitle" color="secondary" style={styles.assetCode}>
+              {getAssetCode(draft.assetId)}
+            </Text>
+          }
+        />
+        <DeadlineField
+          deadline={milestone.deadline}
+          previousDeadline={draft.milestones[index - 1]?.deadline ?? null}
+          now={now}
+          error={getError('deadline')}
+          onChange={(deadline) => updateMilestone({ deadline })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.xxs },
+  assetCode: { paddingRight: SPACING.md },
+});

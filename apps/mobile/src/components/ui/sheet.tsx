@@ -1,0 +1,77 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+const DETENTS: ['auto'] = ['auto'];
+const MAX_CONTENT_HEIGHT_RATIO = 0.72;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  children?: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<TrueSheet>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    void (isOpen ? sheetRef.current?.present() : sheetRef.current?.dismiss());
+  }, [isOpen]);
+
+  // A drag, a tap outside or Android's Back dismisses the sheet natively while `isOpen` is still true.
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      detents={DETENTS}
+      cornerRadius={RADII.hero}
+      backgroundColor={colors.sheet}
+      accessibilityOptions={{ paneTitle: title }}
+      onDidDismiss={handleDismiss}
+    >
+      <View style={styles.header}>
+        <Text variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: height * MAX_CONTENT_HEIGHT_RATIO }}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter, gap: SPACING.md },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { TYPOGRAPHY, type ColorName, type TextVariant } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+
+// Both platforms scale large text less than body text, so that a title's words still fit on a line.
+export const MAX_FONT_SCALE = 2;
+const MAX_LARGE_FONT_SCALE = 1.35;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const isLarge = TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.heading.fontSize;
+  return (
+    <NativeText
+      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});
