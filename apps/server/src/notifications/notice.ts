@@ -1,7 +1,7 @@
 import type { Role } from '@tramo/domain';
 import type { NotificationType } from '@tramo/domain/schemas';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
-import { getPartyRole } from '../agreements/agreement-access.ts';
+import { type AgreementParties, getPartyRole } from '../agreements/agreement-access.ts';
 import { AgreementEntity } from '../agreements/agreement.entity.ts';
 import { MilestoneEntity } from '../agreements/milestone.entity.ts';
 import { StatementEntity, type StatementKind } from '../disputes/statement.entity.ts';
@@ -36,6 +36,10 @@ const QUOTED_STATEMENT_KINDS: Partial<Record<NotificationType, StatementKind>> =
   disputed: 'dispute',
 };
 
+export function listPartyKeys({ clientPubKey, providerPubKey }: AgreementParties): string[] {
+  return [clientPubKey, providerPubKey].filter((publicKey) => publicKey !== null);
+}
+
 export async function loadNoticeContexts(
   manager: EntityManager,
   notices: Notice[],
@@ -50,7 +54,7 @@ export async function loadNoticeContexts(
     confirmedAt: Not(IsNull()),
   });
   const profiles = await manager.findBy(ProfileEntity, {
-    publicKey: Any(agreements.flatMap((agreement) => [agreement.clientPubKey, agreement.providerPubKey])),
+    publicKey: Any(agreements.flatMap(listPartyKeys)),
   });
 
   return agreements.flatMap((agreement) => {
