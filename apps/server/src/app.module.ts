@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
+import { ThrottlerGuard } from '@nestjs/throttler';
 import { AccountsModule } from './accounts/accounts.module.ts';
 import { ActivityModule } from './activity/activity.module.ts';
 import { AdminModule } from './admin/admin.module.ts';
@@ -12,11 +13,14 @@ import type { Config } from './config/config.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { DisputesModule } from './disputes/disputes.module.ts';
 import { EvidenceModule } from './evidence/evidence.module.ts';
+import { HealthModule } from './health/health.module.ts';
 import { IndexerModule } from './indexer/indexer.module.ts';
 import { MailModule } from './mail/mail.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PayoutsModule } from './payouts/payouts.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
+import { RateLimitModule } from './rate-limit/rate-limit.module.ts';
+import { ShareModule } from './share/share.module.ts';
 import { SponsorshipModule } from './sponsorship/sponsorship.module.ts';
 import { StellarModule } from './stellar/stellar.module.ts';
 import { TasksModule } from './tasks/tasks.module.ts';
@@ -28,6 +32,7 @@ import { TransactionsModule } from './transactions/transactions.module.ts';
     TasksModule,
     MailModule,
     StellarModule,
+    RateLimitModule,
     AuthModule,
     ProfilesModule,
     AvailabilityModule,
@@ -42,8 +47,14 @@ import { TransactionsModule } from './transactions/transactions.module.ts';
     IndexerModule,
     PayoutsModule,
     AdminModule,
+    ShareModule,
+    HealthModule,
   ],
-  providers: [{ provide: APP_GUARD, useClass: AccessGuard }],
+  // Guards run in this order, so a client over its rate limit costs no session lookup.
+  providers: [
+    { provide: APP_GUARD, useClass: ThrottlerGuard },
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
 })
 export class AppModule {
   static forRoot(config: Config): DynamicModule {

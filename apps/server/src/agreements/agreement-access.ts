@@ -6,9 +6,20 @@ import { MilestoneEntity } from './milestone.entity.ts';
 
 export type AgreementParties = Pick<AgreementEntity, 'clientPubKey' | 'providerPubKey'>;
 
+export const PARTY_KEY_PROPERTIES: Record<Role, keyof AgreementParties> = {
+  client: 'clientPubKey',
+  provider: 'providerPubKey',
+};
+
 export function getPartyRole(agreement: AgreementParties, publicKey: string): Role | null {
   if (agreement.clientPubKey === publicKey) return 'client';
   return agreement.providerPubKey === publicKey ? 'provider' : null;
+}
+
+export function listOtherParties(agreement: AgreementParties, publicKey: string): string[] {
+  return [agreement.clientPubKey, agreement.providerPubKey].filter(
+    (key): key is string => key !== null && key !== publicKey,
+  );
 }
 
 /** Also the response to a stranger, who must not learn that the agreement exists. */

@@ -16,9 +16,9 @@ export class OneTimeCodeEntity {
   @Column('text')
   purpose: CodePurpose;
 
-  /** An HMAC under AUTH_SECRET, since a plain hash of 6 digits is reversible. Null once used. */
-  @Column('bytea', { nullable: true })
-  codeHash: Buffer | null;
+  /** An HMAC under AUTH_SECRET, since a plain hash of 6 digits is reversible. */
+  @Column('bytea')
+  codeHash: Buffer;
 
   @Column('integer', { default: 0 })
   attemptCount: number;

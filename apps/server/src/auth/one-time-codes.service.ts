@@ -53,12 +53,14 @@ export class OneTimeCodesService {
   async consumeCode(context: CodeContext, code: string): Promise<void> {
     const isAccepted = await this.manager.transaction(async (transaction) => {
       const [latest] = await this.lockRecentCodes(transaction, context);
-      if (!latest?.codeHash || latest.attemptCount >= MAX_ATTEMPT_COUNT) return false;
+      if (!latest || latest.attemptCount >= MAX_ATTEMPT_COUNT) return false;
       if (Date.now() - latest.sentAt.getTime() > CODE_LIFETIME_MINUTES * 60_000) return false;
 
       const isMatch = timingSafeEqual(latest.codeHash, this.hashCode(context, code));
-      const change = isMatch ? { codeHash: null } : { attemptCount: latest.attemptCount + 1 };
-      await transaction.update(OneTimeCodeEntity, { id: latest.id }, change);
+      // A correct code proves who owns the mailbox, so it also resets the send limits.
+      if (isMatch)
+        await transaction.delete(OneTimeCodeEntity, { email: latest.email, purpose: latest.purpose });
+      else await transaction.increment(OneTimeCodeEntity, { id: latest.id }, 'attemptCount', 1);
       return isMatch;
     });
     // Thrown after the commit, which must record the failed attempt.

@@ -1,4 +1,5 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, Logger } from '@nestjs/common';
+import { InputError } from '@tramo/domain';
 import type { ErrorBody } from '@tramo/domain/schemas';
 import type { Response } from 'express';
 import { z } from 'zod';
@@ -43,6 +44,8 @@ function toErrorBody(exception: unknown): ErrorBody {
     const { code, message, fields } = exception;
     return { statusCode: exception.getStatus(), code, message, fields };
   }
+  if (exception instanceof InputError)
+    return { statusCode: 422, code: 'validation_failed', message: exception.message };
   const statusCode = getStatusCode(exception);
   return { statusCode, ...(ERROR_TEXT_BY_STATUS[statusCode] ?? BAD_REQUEST) };
 }

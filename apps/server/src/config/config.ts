@@ -20,7 +20,7 @@ const xlmSchema = z
   .regex(/^\d{1,9}(\.\d{1,7})?$/, 'must be an amount of XLM with at most 7 decimals')
   .transform(toStroops);
 
-const configSchema = z.object({
+export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   DATABASE_POOL_SIZE: createIntegerSchema(4, 500).prefault('10'),
   HOST: z.string().default('127.0.0.1'),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { Injectable, StreamableFile } from '@nestjs/common';
-import contentDisposition from 'content-disposition';
+import { create as createContentDisposition } from 'content-disposition';
 import { EntityManager } from 'typeorm';
 import { EvidenceChunkEntity } from './evidence-chunk.entity.ts';
 import type { EvidenceEntity } from './evidence.entity.ts';
@@ -32,7 +32,7 @@ export class EvidenceStorageService {
     return new StreamableFile(Readable.from(this.readChunks(evidence.id), { objectMode: false }), {
       type: evidence.mime,
       length: evidence.sizeBytes,
-      disposition: contentDisposition(evidence.fileName),
+      disposition: createContentDisposition(evidence.fileName),
     });
   }
 

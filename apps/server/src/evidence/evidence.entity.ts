@@ -36,6 +36,10 @@ export class EvidenceEntity {
   @Column('boolean', { default: true })
   isStaged: boolean;
 
+  /** When a statement last cited the file. That statement may be signed and still unconfirmed. */
+  @TimeColumn({ nullable: true })
+  citedAt: Date | null;
+
   @TimeColumn()
   createdAt: Date;
 }

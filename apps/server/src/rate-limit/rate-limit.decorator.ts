@@ -1,14 +1,8 @@
 import { type CustomDecorator, SetMetadata } from '@nestjs/common';
 
-export type RateLimitPolicy = 'signIn' | 'none';
+export const IS_SIGN_IN_ROUTE = Symbol('IsSignInRoute');
 
-export const RATE_LIMIT_POLICY = Symbol('RateLimitPolicy');
-
-/** Also counts the route toward SIGN_IN_RATE_LIMIT_PER_MINUTE. */
+/** Counts the route toward SIGN_IN_RATE_LIMIT_PER_MINUTE instead of RATE_LIMIT_PER_MINUTE. */
 export function SignInRateLimit(): CustomDecorator<symbol> {
-  return SetMetadata<symbol, RateLimitPolicy>(RATE_LIMIT_POLICY, 'signIn');
-}
-
-export function SkipRateLimit(): CustomDecorator<symbol> {
-  return SetMetadata<symbol, RateLimitPolicy>(RATE_LIMIT_POLICY, 'none');
+  return SetMetadata(IS_SIGN_IN_ROUTE, true);
 }

@@ -36,7 +36,7 @@ export class CreateAuthTables1799366400001 implements MigrationInterface {
         id bigserial PRIMARY KEY,
         email text NOT NULL,
         purpose text NOT NULL,
-        code_hash bytea,
+        code_hash bytea NOT NULL,
         attempt_count integer NOT NULL DEFAULT 0,
         sent_at timestamptz(3) NOT NULL
       );
@@ -44,10 +44,9 @@ export class CreateAuthTables1799366400001 implements MigrationInterface {
 
       -- Unlogged: losing a minute of counts in a crash is harmless, and writes skip the WAL.
       CREATE UNLOGGED TABLE request_counts (
-        minute integer NOT NULL,
-        key text NOT NULL,
+        key text PRIMARY KEY,
         request_count integer NOT NULL,
-        PRIMARY KEY (minute, key)
+        expires_at timestamptz(3) NOT NULL
       );
     `);
   }

@@ -107,6 +107,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
         size_bytes integer NOT NULL,
         sha256 text NOT NULL,
         is_staged boolean NOT NULL DEFAULT true,
+        cited_at timestamptz(3),
         created_at timestamptz(3) NOT NULL
       );
       CREATE INDEX evidence_uploader_idx ON evidence (uploader_pub_key);

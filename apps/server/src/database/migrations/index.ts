@@ -1,7 +1,6 @@
 import { CreateAuthTables1799366400001 } from './1799366400001-create-auth-tables.ts';
 import { CreateAvailabilityTables1799366400002 } from './1799366400002-create-availability-tables.ts';
 import { CreateAgreementsTables1799366400003 } from './1799366400003-create-agreements-tables.ts';
-import { CreateStellarTables1799366400004 } from './1799366400004-create-stellar-tables.ts';
 import { CreateTransactionsTables1799366400005 } from './1799366400005-create-transactions-tables.ts';
 import { CreateSponsorshipTables1799366400006 } from './1799366400006-create-sponsorship-tables.ts';
 import { CreateIndexerTables1799366400007 } from './1799366400007-create-indexer-tables.ts';
@@ -14,7 +13,6 @@ export const MIGRATIONS = [
   CreateAuthTables1799366400001,
   CreateAvailabilityTables1799366400002,
   CreateAgreementsTables1799366400003,
-  CreateStellarTables1799366400004,
   CreateTransactionsTables1799366400005,
   CreateSponsorshipTables1799366400006,
   CreateIndexerTables1799366400007,

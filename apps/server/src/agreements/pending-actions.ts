@@ -1,0 +1,43 @@
+import {
+  type AgreementStatus,
+  isMilestoneSettled,
+  type MilestoneAction,
+  type MilestoneStatus,
+  type StoredAgreementStatus,
+  type StoredMilestoneStatus,
+} from '@tramo/domain';
+import { selectJsonArray } from '../database/sql.ts';
+
+/** A submitted transaction that the indexer has not applied yet. */
+export type PendingAction =
+  { type: 'fund'; milestoneId: null } | { type: MilestoneAction; milestoneId: string };
+
+interface StoredMilestone {
+  id: string;
+  status: StoredMilestoneStatus;
+}
+
+/** Selects the PendingAction array of the agreement aliased as `a`. */
+export const PENDING_ACTIONS_SQL = selectJsonArray(
+  'SELECT type, milestone_id AS "milestoneId" FROM pending_agreement_actions WHERE agreement_id = a.id',
+);
+
+export function deriveAgreementStatus(
+  status: StoredAgreementStatus,
+  actions: PendingAction[],
+): AgreementStatus {
+  return status === 'Accepted' && actions.some(({ type }) => type === 'fund') ? 'Funding' : status;
+}
+
+export function findPendingAction(
+  milestone: StoredMilestone,
+  actions: PendingAction[],
+): MilestoneAction | null {
+  if (isMilestoneSettled(milestone.status)) return null;
+  const action = actions.find(({ milestoneId }) => milestoneId === milestone.id);
+  return action && action.type !== 'fund' ? action.type : null;
+}
+
+export function deriveMilestoneStatus(milestone: StoredMilestone, actions: PendingAction[]): MilestoneStatus {
+  return findPendingAction(milestone, actions) === 'approve' ? 'Approved' : milestone.status;
+}

@@ -1,0 +1,44 @@
+import { rename, rm } from 'node:fs/promises';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { ApiException } from '../common/api.exception.ts';
+
+const MAX_MEGAPIXELS = 25;
+const MAX_SIDE_PIXELS = 16_000;
+const QUALITY = 85;
+
+/** A decoded image takes up to 100 MB, so the number decoded at once bounds the server's memory. */
+const limitConcurrency = pLimit(2);
+
+// Each file is read once, so libvips's cache would only hold memory and file descriptors.
+sharp.cache(false);
+
+function throwDamagedImageError(): never {
+  throw new ApiException(422, 'damaged_image', 'This image is damaged and can’t be opened.');
+}
+
+/** Replaces the image at `path` with its upright pixels alone: no EXIF, XMP or appended data. */
+export async function reencodeImage(path: string): Promise<void> {
+  const image = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  // Reads only the header, so an oversized image is refused before it is decoded.
+  const { width, height } = await image.metadata().catch(throwDamagedImageError);
+  if (width * height > MAX_MEGAPIXELS * 1e6 || Math.max(width, height) > MAX_SIDE_PIXELS) {
+    throw new ApiException(
+      422,
+      'image_too_large',
+      `An image can be at most ${MAX_MEGAPIXELS} megapixels, and ${MAX_SIDE_PIXELS} pixels on a side.`,
+    );
+  }
+
+  // `force: false` keeps the input's format. Optimized Huffman tables would need the whole image in memory.
+  image
+    .jpeg({ quality: QUALITY, optimizeCoding: false, force: false })
+    .webp({ quality: QUALITY, force: false });
+  const outputPath = `${path}.reencoded`;
+  try {
+    await limitConcurrency(() => image.toFile(outputPath)).catch(throwDamagedImageError);
+    await rename(outputPath, path);
+  } finally {
+    await rm(outputPath, { force: true });
+  }
+}
