@@ -1,3 +1,4 @@
+export { parseAddress } from './address.ts';
 export { getAssetContractId, getEscrowContractId } from './contract-id.ts';
 export { parseDestination } from './destination.ts';
 export { DestinationError, type DestinationErrorCode } from './destination-error.ts';

@@ -4,7 +4,6 @@ import { base64 } from '@scure/base';
 import type { TransactionParameters } from '@tramo/domain/schemas';
 import { getNetworkId } from '../network-id.ts';
 import { toAccountId } from '../xdr/basic-types.ts';
-import { OperationType } from '../xdr/operations.ts';
 import {
   EnvelopeType,
   ExtensionType,
@@ -18,7 +17,7 @@ import {
   buildTrustlineCreation,
 } from './classic-operations.ts';
 import { buildEscrowCallOperation, buildFundOperation } from './escrow-operations.ts';
-import type { PlannedOperation, TransactionPlan } from './plan.ts';
+import type { PlannedOperation, TransactionAction, TransactionPlan } from './plan.ts';
 
 export interface UnsignedTransaction {
   /** Hex. */
@@ -45,6 +44,11 @@ function buildOperations(plan: TransactionPlan): PlannedOperation[] {
     default:
       return [buildEscrowCallOperation(plan)];
   }
+}
+
+/** Whether `action` is a Soroban transaction, which needs resources from a simulation. */
+export function isContractAction({ type }: TransactionAction): boolean {
+  return type !== 'send' && type !== 'addAsset' && type !== 'activate';
 }
 
 /** The inclusion fee is charged per operation. */
@@ -76,9 +80,9 @@ function assertSafeParameters(
  * Soroban data is appended undecoded. It is the transaction's last field, so it cannot displace another,
  * and it holds only resource limits whose price `fee` caps.
  */
-function encodeExtension(operations: PlannedOperation[], sorobanData: string | null): Uint8Array {
+function encodeExtension(plan: TransactionPlan, sorobanData: string | null): Uint8Array {
   if (sorobanData === null) return ExtensionType.encode(ExtensionType.none);
-  if (operations.some(({ body }) => body.type !== OperationType.invokeHostFunction)) {
+  if (!isContractAction(plan)) {
     throw new UnsafeParametersError('sorobanData must be null for a classic transaction');
   }
   return concatBytes(ExtensionType.encode(ExtensionType.sorobanData), base64.decode(sorobanData));
@@ -93,7 +97,6 @@ export function buildTransaction(
   parameters: TransactionParameters,
 ): UnsignedTransaction {
   assertSafeParameters(plan, parameters);
-  const operations = buildOperations(plan);
   const body = TransactionBody.encode({
     sourceAccount: toAccountId(parameters.source),
     fee: Number(parameters.fee),
@@ -103,12 +106,12 @@ export function buildTransaction(
       timeBounds: { minTime: 0n, maxTime: BigInt(parameters.expiresAt) },
     },
     memo: toTransactionMemo(plan.type === 'send' ? plan.memo : null),
-    operations: operations.map((operation) => ({
+    operations: buildOperations(plan).map((operation) => ({
       sourceAccount: operation.source === parameters.source ? null : toAccountId(operation.source),
       body: operation.body,
     })),
   });
-  const bytes = concatBytes(body, encodeExtension(operations, parameters.sorobanData));
+  const bytes = concatBytes(body, encodeExtension(plan, parameters.sorobanData));
   const typeTag = EnvelopeType.encode(EnvelopeType.transaction);
   const signaturePayload = concatBytes(getNetworkId(plan.network.passphrase), typeTag, bytes);
   return { bytes, hash: bytesToHex(sha256(signaturePayload)) };

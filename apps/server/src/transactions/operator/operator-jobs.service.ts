@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { Any, EntityManager } from 'typeorm';
+import { OperatorJobEntity } from './operator-job.entity.ts';
+
+export type NewOperatorJob = Pick<OperatorJobEntity, 'key' | 'request'>;
+
+/** The queue of the operator's own transactions. OperatorDispatcherService works it off. */
+@Injectable()
+export class OperatorJobsService {
+  constructor(private readonly manager: EntityManager) {}
+
+  /** Skips a job whose key is already Queued or Pending. A caller inside a database transaction passes its `manager`. */
+  async enqueueJobs(jobs: NewOperatorJob[], manager: EntityManager = this.manager): Promise<void> {
+    await manager.query(
+      `INSERT INTO operator_jobs (key, request)
+       SELECT key, request FROM jsonb_to_recordset($1) AS jobs (key text, request jsonb)
+       ON CONFLICT DO NOTHING`,
+      [JSON.stringify(jobs)],
+    );
+  }
+
+  /** Returns the most recent job of each key that has one. */
+  async findLatestJobs(
+    keys: string[],
+    manager: EntityManager = this.manager,
+  ): Promise<Map<string, OperatorJobEntity>> {
+    const jobs = await manager
+      .createQueryBuilder(OperatorJobEntity, 'job')
+      .distinctOn(['job.key'])
+      .where({ key: Any(keys) })
+      .orderBy({ 'job.key': 'DESC', 'job.id': 'DESC' })
+      .getMany();
+    return new Map(jobs.map((job) => [job.key, job]));
+  }
+}
