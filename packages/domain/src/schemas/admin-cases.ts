@@ -8,7 +8,6 @@ import {
   createPageSchema,
   createTextSchema,
   cursorQuerySchema,
-  hashSchema,
   idSchema,
   instantSchema,
 } from './common.ts';
@@ -48,20 +47,25 @@ export type CasePage = z.infer<typeof casePageSchema>;
 export const caseCountsSchema = z.object({ open: z.int(), overdue: z.int() });
 export type CaseCounts = z.infer<typeof caseCountsSchema>;
 
-export const decisionInputSchema = z.object({
-  outcome: outcomeSchema,
+export const decisionCodeRequestSchema = z.object({ outcome: outcomeSchema });
+export type DecisionCodeRequest = z.infer<typeof decisionCodeRequestSchema>;
+
+export const decisionDraftSchema = decisionCodeRequestSchema.extend({
   note: createTextSchema(TEXT_RULES.decisionNote),
-  code: oneTimeCodeSchema,
 });
+export type DecisionDraft = z.infer<typeof decisionDraftSchema>;
+
+export const decisionInputSchema = decisionDraftSchema.extend({ code: oneTimeCodeSchema });
 export type DecisionInput = z.infer<typeof decisionInputSchema>;
 
 export const decisionSchema = z.object({
+  /** Differs between attempts. */
+  id: z.string(),
   outcome: outcomeSchema,
   note: z.string(),
   adminEmail: z.string(),
   status: z.enum(['Pending', 'Confirmed', 'Failed']),
   failureMessage: z.string().nullable(),
-  txHash: hashSchema.nullable(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
