@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { describeActivity } from '../../../src/activity/activity-text';
+import { ActivityDetail } from '../../../src/components/activity/activity-detail';
+import { QueryFallback } from '../../../src/components/agreements/query-fallback';
+import { ConnectionBanner } from '../../../src/components/connection/connection-banner';
+import { Screen, SkeletonRows } from '../../../src/components/ui';
+import { useActivityItemQuery } from '../../../src/hooks/use-activity-queries';
+
+export default function ActivityDetailRoute(): ReactNode {
+  const query = useActivityItemQuery(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen headerCenter={query.data && describeActivity(query.data).title}>
+      <ConnectionBanner />
+      {query.data ? (
+        <ActivityDetail item={query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton={<SkeletonRows />} />
+      )}
+    </Screen>
+  );
+}

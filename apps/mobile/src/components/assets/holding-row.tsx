@@ -1,0 +1,35 @@
+import { toStroops } from '@tramo/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useBalanceMask } from '../../hooks/use-balance-mask';
+import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
+import { useFormat } from '../../hooks/use-format';
+import type { Holding } from '../../utils/holdings';
+import { AssetIcon, ListRow } from '../ui';
+
+export function HoldingRow({ holding }: { holding: Holding }): ReactNode {
+  const { formatAmount } = useFormat();
+  const maskAmount = useBalanceMask();
+  const estimateFiat = useFiatEstimate();
+  const { assetId, asset, balance, reserved, available, isAuthorized } = holding;
+  const fiatText = estimateFiat({ assetId, amount: toStroops(balance) });
+
+  function getSubtitle(): string {
+    if (!isAuthorized) return `${asset.code} · frozen by its issuer`;
+    if (toStroops(reserved) === 0n) return asset.code;
+    const formatPart = (amount: string): string => `${maskAmount(formatAmount(amount))} ${asset.code}`;
+    return `${formatPart(available)} available\n${formatPart(reserved)} reserved`;
+  }
+
+  return (
+    <ListRow
+      leading={<AssetIcon code={asset.code} isMuted={!isAuthorized} />}
+      title={asset.name}
+      subtitle={getSubtitle()}
+      value={maskAmount(formatAmount(balance))}
+      valueCaption={fiatText && maskAmount(fiatText)}
+      onPress={() => router.navigate({ pathname: '/asset/[id]', params: { id: assetId } })}
+    />
+  );
+}

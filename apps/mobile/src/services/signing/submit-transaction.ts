@@ -1,0 +1,100 @@
+import type { TransactionStatus } from '@tramo/domain/schemas';
+import { signTransaction } from '@tramo/stellar';
+
+import { flushWalletStores } from '../../stores/create-wallet-store';
+import { addRecentRecipient } from '../../stores/recent-recipients-store';
+import {
+  isInFlight,
+  updateSubmission,
+  useSubmissionStore,
+  type Submission,
+} from '../../stores/submission-store';
+import { ApiError } from '../api/api-error';
+import { api } from '../api/client';
+import { getNetworkTime } from '../api/network-time';
+import { queryClient } from '../api/query-client';
+import { unlockKeypair } from '../vault/unlock';
+import type { SigningRequest } from './signing-request';
+import { isQuoteExpired, type VerifiedTransaction } from './verify-transaction';
+
+/** With these statuses the server states that it did not store the envelope. */
+const REFUSAL_STATUSES = [403, 404, 409, 422];
+const AFFECTED_QUERY_KEYS = [['account'], ['activity'], ['agreements']];
+
+export type SigningOutcome = 'signed' | 'cancelled' | 'expired' | 'notStored';
+
+let isUnlocking = false;
+
+async function storeSubmission(submission: Submission): Promise<SigningOutcome> {
+  try {
+    useSubmissionStore.setState({ submission });
+    await flushWalletStores();
+    return 'signed';
+  } catch {
+    useSubmissionStore.setState({ submission: null });
+    return 'notStored';
+  }
+}
+
+/** Asks for unlock, signs, and stores the envelope, which `syncSubmission` then posts. */
+export async function signRequest(
+  request: SigningRequest,
+  verified: VerifiedTransaction,
+  unlockReason: string,
+): Promise<SigningOutcome> {
+  if (isUnlocking || isInFlight(useSubmissionStore.getState().submission)) return 'cancelled';
+  isUnlocking = true;
+  const keypair = await unlockKeypair(unlockReason).finally(() => (isUnlocking = false));
+  if (!keypair) return 'cancelled';
+  if (isQuoteExpired(verified, getNetworkTime())) return 'expired';
+
+  return storeSubmission({
+    request,
+    hash: verified.transaction.hash,
+    envelopeXdr: signTransaction(verified.transaction, keypair),
+    signedAt: getNetworkTime().toISOString(),
+    status: 'signed',
+    failureMessage: null,
+    isResultSeen: false,
+  });
+}
+
+function isRefusal(error: unknown): error is ApiError {
+  // An unexpected response comes from a proxy, which cannot know what the server did.
+  return (
+    error instanceof ApiError &&
+    error.code !== 'unexpected_response' &&
+    REFUSAL_STATUSES.some((status) => status === error.status)
+  );
+}
+
+async function postEnvelope({ hash, envelopeXdr }: Submission): Promise<TransactionStatus> {
+  // An envelope that is posted before it is on disk would be forgotten by a restart, and paid again.
+  await flushWalletStores();
+  try {
+    return (await api.post<TransactionStatus>('/tx/submit', { envelopeXdr })).data;
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return { hash, status: 'failed', failure: { code: error.code, message: error.message } };
+  }
+}
+
+/**
+ * Posts the envelope until the server acknowledges it, and reads its status from then on.
+ * A rejection leaves the submission in flight: the transaction may have reached the network.
+ */
+export async function syncSubmission(submission: Submission): Promise<TransactionStatus> {
+  const { hash, request, signedAt } = submission;
+  const result =
+    submission.status === 'signed'
+      ? await postEnvelope(submission)
+      : (await api.get<TransactionStatus>(`/tx/${hash}`)).data;
+  if (result.status === submission.status) return result;
+
+  updateSubmission(hash, { status: result.status, failureMessage: result.failure?.message ?? null });
+  if (result.status === 'confirmed' && request.type === 'send') {
+    addRecentRecipient({ address: request.destination, memo: request.memo, paidAt: signedAt });
+  }
+  AFFECTED_QUERY_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  return result;
+}
