@@ -15,6 +15,8 @@ export interface LedgerOptions {
   /** Keeps the network across restarts. Without it, the network exists only in memory. */
   dataFile?: string;
   retentionLedgers?: number;
+  /** Network time minus system time for a new network. Negative starts it in the past. */
+  genesisOffsetSeconds?: number;
 }
 
 /** The network's state: the closed ledgers, and the open one that transactions change. */
@@ -29,12 +31,17 @@ export class Ledger {
   private openEntries = this.closedEntries;
   private openTransactions: AppliedTransaction[] = [];
 
-  constructor({ passphrase, dataFile, retentionLedgers = DEFAULT_RETENTION_LEDGERS }: LedgerOptions) {
+  constructor(options: LedgerOptions) {
+    const { passphrase, dataFile, retentionLedgers = DEFAULT_RETENTION_LEDGERS } = options;
+    const clockOffsetSeconds = options.genesisOffsetSeconds ?? 0;
     this.passphrase = passphrase;
     this.rootAddress = getRootAddress(passphrase);
     this.dataFile = dataFile;
     const records = dataFile ? loadJournal(dataFile) : [];
-    const genesis = records[0] ?? buildGenesis(passphrase, this.clock.getTime());
+    const genesis = records[0] ?? {
+      ...buildGenesis(passphrase, this.clock.getTime() + clockOffsetSeconds),
+      clockOffsetSeconds,
+    };
     this.history = new History(genesis.ledger, retentionLedgers);
     if (records.length === 0) this.saveRecord(genesis);
     for (const record of records) this.replayRecord(record);
