@@ -5,6 +5,8 @@ import type { Stack } from '../stack.ts';
 import { receiveCode } from './email-code.ts';
 import { createHttpClient, type HttpClient, readBody } from './http.ts';
 
+type Outcome = 'Release' | 'Refund';
+
 /** A signed-in administrator who calls the console's API. */
 export class ApiAdmin {
   private constructor(
@@ -21,19 +23,19 @@ export class ApiAdmin {
     return new ApiAdmin(email, token, createHttpClient(apiUrl, token), mail);
   }
 
-  requestDecisionCode(milestoneId: string): Promise<string> {
+  requestDecisionCode(milestoneId: string, outcome: Outcome): Promise<string> {
     return receiveCode(this.mail, this.email, () =>
-      readBody(this.http.post(`/admin/cases/${milestoneId}/code`)),
+      readBody(this.http.post(`/admin/cases/${milestoneId}/code`, { outcome })),
     );
   }
 
   /** Resolves when the server has queued the decision, before the network confirms it. */
   async decideCase(
     milestoneId: string,
-    outcome: 'Release' | 'Refund',
+    outcome: Outcome,
     note = 'Decided on the evidence of both sides.',
   ): Promise<void> {
-    const code = await this.requestDecisionCode(milestoneId);
+    const code = await this.requestDecisionCode(milestoneId, outcome);
     await readBody(this.http.post(`/admin/cases/${milestoneId}/decision`, { outcome, note, code }));
   }
 }
