@@ -34,7 +34,19 @@ export async function startTestStack(overrides: Partial<StackOptions> = {}): Pro
   const database = new pg.Pool({ connectionString: getDatabaseUrl(options.databaseName), max: 2 });
   database.on('error', (error) => console.warn(`An idle test connection closed: ${error.message}`));
   const addedServers: ServerProcess[] = [];
-  await configureSampleAvailability(await ApiAdmin.signIn(stack));
+
+  async function stop(): Promise<void> {
+    await Promise.all([stack.server, ...addedServers].map((server) => server.stop('SIGKILL')));
+    await Promise.all([stack.stop(), database.end()]);
+    await dropDatabase(options.databaseName);
+  }
+
+  try {
+    await configureSampleAvailability(await ApiAdmin.signIn(stack));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 
   return {
     ...stack,
@@ -48,10 +60,6 @@ export async function startTestStack(overrides: Partial<StackOptions> = {}): Pro
       await server.start();
       return server;
     },
-    async stop() {
-      await Promise.all([stack.server, ...addedServers].map((server) => server.stop('SIGKILL')));
-      await Promise.all([stack.stop(), database.end()]);
-      await dropDatabase(options.databaseName);
-    },
+    stop,
   };
 }
