@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
-
 import { toDecimal } from '@tramo/domain';
-
 import { configSchema } from '../config/config.ts';
 import { prepareNetwork } from './prepare-network.ts';
 

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-
 import { Asset, Keypair, Operation } from '@stellar/stellar-sdk';
-
 import { deriveChannelKeypairs } from '../stellar/channel-keys.ts';
 import { LedgerReader } from '../stellar/ledger-reader.ts';
 import { RpcClient } from '../stellar/rpc-client.ts';

@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   Account,
   type Keypair,
@@ -8,7 +7,6 @@ import {
   TransactionBuilder,
   type xdr,
 } from '@stellar/stellar-sdk';
-
 import type { LedgerReader } from '../stellar/ledger-reader.ts';
 import type { RpcClient } from '../stellar/rpc-client.ts';
 
@@ -16,6 +14,12 @@ import type { RpcClient } from '../stellar/rpc-client.ts';
 const INCLUSION_FEE_BID = '10000';
 const VALIDITY_SECONDS = 120;
 const POLL_INTERVAL_MS = 100;
+
+const REJECTION_CAUSES: Partial<Record<string, string>> = {
+  txBadAuth: 'FEE_SIGNER_SECRET cannot sign for FEE_ACCOUNT',
+  txInsufficientBalance: 'FEE_ACCOUNT holds too little XLM',
+  TRY_AGAIN_LATER: 'the network is busy; run the command again',
+};
 
 interface SubmitterOptions {
   rpcClient: RpcClient;
@@ -65,7 +69,8 @@ export class SetupSubmitter {
 
     const { status, errorResult } = await rpcClient.sendTransaction(transaction.toXdr());
     if (status === 'ERROR' || status === 'TRY_AGAIN_LATER') {
-      throw new Error(`Transaction ${hash} was rejected: ${errorResult?.result.type ?? status}`);
+      const code = errorResult?.result.type ?? status;
+      throw new Error(`Transaction ${hash} was rejected: ${REJECTION_CAUSES[code] ?? code}`);
     }
 
     let lookup = await rpcClient.getTransaction(hash);

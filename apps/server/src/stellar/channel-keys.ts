@@ -1,5 +1,4 @@
 import { createHmac } from 'node:crypto';
-
 import { Keypair } from '@stellar/stellar-sdk';
 
 /** Derives the keys of channels 0 to `channelCount` − 1. Raising the count keeps the existing keys. */

@@ -1,5 +1,4 @@
 import { scValToNative, xdr } from '@stellar/stellar-sdk';
-
 import { parseContractData } from './ledger-entries.ts';
 import { parseUnixTime } from './rpc-client.ts';
 import type { LedgerRead } from './rpc-types.ts';

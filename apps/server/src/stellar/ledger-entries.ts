@@ -1,5 +1,4 @@
 import { scValToNative, type xdr } from '@stellar/stellar-sdk';
-
 import type { LedgerRead } from './rpc-types.ts';
 
 const AUTH_REQUIRED_FLAG = 1;

@@ -1,5 +1,4 @@
 import { Address, Contract, Keypair, xdr } from '@stellar/stellar-sdk';
-
 import { toSdkAsset } from './assets.ts';
 
 export function buildAccountKey(publicKey: string): xdr.LedgerKey {

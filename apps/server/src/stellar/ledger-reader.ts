@@ -1,6 +1,5 @@
 import type { xdr } from '@stellar/stellar-sdk';
-
-import { toSdkAsset } from './assets.ts';
+import { getAssetContractId } from '@tramo/stellar';
 import { type EscrowStorage, parseEscrowStorage } from './escrow-storage.ts';
 import {
   type AccountState,
@@ -27,6 +26,15 @@ import type { LedgerRead } from './rpc-types.ts';
 export interface ContractHolding {
   contractId: string;
   assetId: string;
+}
+
+export interface EscrowSnapshot {
+  storage: EscrowStorage;
+  balance: ContractBalance;
+  /** The ledger at which both were read. */
+  latestLedger: number;
+  /** The ledger that last changed `storage`. */
+  lastModifiedLedger: number;
 }
 
 /**
@@ -62,9 +70,7 @@ export class LedgerReader {
   }
 
   getContractBalances(holdings: ContractHolding[]): Promise<(ContractBalance | null)[]> {
-    const keys = holdings.map(({ contractId, assetId }) =>
-      buildContractBalanceKey(toSdkAsset(assetId).contractId(this.passphrase), contractId),
-    );
+    const keys = holdings.map((holding) => this.buildBalanceKey(holding));
     return this.readEntries(keys, parseContractBalance);
   }
 
@@ -76,6 +82,24 @@ export class LedgerReader {
     return this.readEntries(contractIds.map(buildInstanceKey), parseEscrowStorage);
   }
 
+  /** Each escrow's two keys are adjacent, so one request, and therefore one ledger, answers both. */
+  async getEscrowSnapshots(holdings: ContractHolding[]): Promise<(EscrowSnapshot | null)[]> {
+    const reads = await this.rpc.getLedgerEntries(
+      holdings.flatMap((holding) => [buildInstanceKey(holding.contractId), this.buildBalanceKey(holding)]),
+    );
+    return holdings.map((_, index) => {
+      const [instance, balance] = reads.slice(2 * index, 2 * index + 2);
+      if (!instance || !balance) return null;
+      const { latestLedger, lastModifiedLedger } = instance;
+      return {
+        storage: parseEscrowStorage(instance),
+        balance: parseContractBalance(balance),
+        latestLedger,
+        lastModifiedLedger,
+      };
+    });
+  }
+
   getInstanceTtl(contractId: string): Promise<EntryTtl | null> {
     return this.readEntry(buildInstanceKey(contractId), parseTtl);
   }
@@ -83,6 +107,10 @@ export class LedgerReader {
   /** `wasmHash` is hexadecimal. */
   getCodeTtl(wasmHash: string): Promise<EntryTtl | null> {
     return this.readEntry(buildCodeKey(wasmHash), parseTtl);
+  }
+
+  private buildBalanceKey({ contractId, assetId }: ContractHolding): xdr.LedgerKey {
+    return buildContractBalanceKey(getAssetContractId(assetId, this.passphrase), contractId);
   }
 
   private async readEntry<T>(key: xdr.LedgerKey, parse: (read: LedgerRead) => T): Promise<T | null> {

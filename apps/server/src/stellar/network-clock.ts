@@ -1,5 +1,4 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-
 import { TasksService } from '../tasks/tasks.service.ts';
 import { RpcClient } from './rpc-client.ts';
 import type { LedgerHeader } from './rpc-types.ts';

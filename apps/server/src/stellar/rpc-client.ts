@@ -1,5 +1,4 @@
 import { rpc, xdr } from '@stellar/stellar-sdk';
-
 import type {
   EventPage,
   EventQuery,
@@ -24,7 +23,7 @@ interface RawLedgerRange {
 
 type JsonRpcResponse<Result> = { result: Result } | { error: { code: number; message: string } };
 
-/** A request gave no result. `code` is the JSON-RPC error code, or null for a timeout or transport error. */
+/** A request gave no result. `code` is the JSON-RPC error code, or null for any other cause. */
 export class RpcError extends Error {
   override readonly name = 'RpcError';
 
@@ -111,8 +110,12 @@ export class RpcClient {
     return encodedKeys.map((key) => {
       const entry = entriesByKey.get(key);
       if (!entry) return null;
-      const data = xdr.LedgerEntryData.fromXdr(entry.xdr, 'base64');
-      return { data, latestLedger, liveUntilLedger: entry.liveUntilLedgerSeq ?? null };
+      return {
+        data: xdr.LedgerEntryData.fromXdr(entry.xdr, 'base64'),
+        latestLedger,
+        lastModifiedLedger: entry.lastModifiedLedgerSeq ?? 0,
+        liveUntilLedger: entry.liveUntilLedgerSeq ?? null,
+      };
     });
   }
 
@@ -139,6 +142,16 @@ export class RpcClient {
       throw new RpcError(`RPC method ${method} failed: ${body.error.message}`, body.error.code);
     }
     return body.result;
+  }
+}
+
+/** Behind a load balancer, a response can come from a node that has not reached the previous response's ledger. */
+export function assertLedgerReached(latestLedger: number, requiredLedger: number): void {
+  if (latestLedger < requiredLedger) {
+    throw new RpcError(
+      `The RPC node is at ledger ${latestLedger}, expected at least ${requiredLedger}`,
+      null,
+    );
   }
 }
 

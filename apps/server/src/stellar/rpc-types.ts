@@ -15,6 +15,7 @@ export interface LedgerRead {
   data: xdr.LedgerEntryData;
   /** The ledger at which the entry was read. */
   latestLedger: number;
+  lastModifiedLedger: number;
   /** Null for classic entries, which have no TTL; 0 for an archived entry. */
   liveUntilLedger: number | null;
 }

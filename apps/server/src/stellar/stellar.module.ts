@@ -1,5 +1,4 @@
 import { Global, Module } from '@nestjs/common';
-
 import { CONFIG } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
 import { LedgerReader } from './ledger-reader.ts';

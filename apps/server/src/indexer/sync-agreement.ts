@@ -1,0 +1,105 @@
+import { deriveFundedStatus, isMilestoneSettled, sumAmounts } from '@tramo/domain';
+import type { EntityManager } from 'typeorm';
+import { AgreementEventEntity } from '../agreements/agreement-event.entity.ts';
+import { AgreementEntity } from '../agreements/agreement.entity.ts';
+import type { MilestoneEntity } from '../agreements/milestone.entity.ts';
+import type { Notice } from '../notifications/notifications.service.ts';
+import type { EscrowSnapshot } from '../stellar/ledger-reader.ts';
+import type { IndexerPosition } from './event-page.ts';
+import type { AcceptedAgreement } from './find-agreements.ts';
+import { listMilestoneChanges, type MilestoneChange } from './milestone-changes.ts';
+import { buildMilestoneNotices, buildNotice } from './notices.ts';
+import { type TimelineEntry, toTimelineEntries } from './timeline.ts';
+import { writeMilestoneChange } from './write-milestone-change.ts';
+
+/** What one batch learned about an agreement whose deployment is verified. */
+export interface AgreementUpdate {
+  /** As stored before the batch. */
+  agreement: AcceptedAgreement;
+  /** Set if the deployment is part of this batch. */
+  funding: { at: Date; txHash: string } | null;
+  eventChanges: MilestoneChange[];
+}
+
+/** Copies an escrow's state at `position` to the database, and returns the notices to send. Nothing else changes a funded agreement. */
+export async function syncAgreement(
+  manager: EntityManager,
+  { agreement, funding, eventChanges }: AgreementUpdate,
+  snapshot: EscrowSnapshot,
+  position: IndexerPosition,
+): Promise<Notice[]> {
+  const changes: MilestoneChange[] = [];
+  for (const milestone of agreement.milestones) {
+    for (const change of listChangesAtPosition(milestone, eventChanges, snapshot, position)) {
+      await writeMilestoneChange(manager, milestone.id, change, agreement.reviewDays);
+      changes.push(change);
+    }
+  }
+
+  const status = deriveFundedStatus(
+    agreement.milestones.map((milestone) => getLastStatus(milestone, changes)),
+  );
+  const escrowProblem = findEscrowProblem(snapshot);
+  await manager.update(AgreementEntity, agreement.id, {
+    status,
+    escrowBalance: snapshot.balance.amount,
+    escrowProblem,
+    ...(funding && { fundedAt: funding.at, fundingTxHash: funding.txHash }),
+  });
+
+  const timeline = toTimelineEntries(changes);
+  if (funding) timeline.unshift({ type: 'funded', actorRole: 'client', milestoneIndex: null, ...funding });
+  if (status === 'Completed' && changes.length > 0) {
+    const at = new Date(Math.max(...changes.map((change) => change.at.getTime())));
+    timeline.push({ type: 'completed', actorRole: null, milestoneIndex: null, txHash: null, at });
+  }
+  await insertTimeline(manager, agreement.id, timeline);
+
+  const fundingNotices = funding && !escrowProblem ? [buildNotice('funded', agreement, 'client')] : [];
+  return [...fundingNotices, ...buildMilestoneNotices(agreement, changes)];
+}
+
+/**
+ * Storage is read at the latest ledger, so it can be ahead of `position`. The status then follows the
+ * events so far, which keeps it consistent with the timeline; the later event causes another sync.
+ */
+function listChangesAtPosition(
+  milestone: MilestoneEntity,
+  eventChanges: MilestoneChange[],
+  { storage, lastModifiedLedger }: EscrowSnapshot,
+  position: IndexerPosition,
+): MilestoneChange[] {
+  const stored = storage.milestones[milestone.index];
+  if (!stored)
+    throw new RangeError(
+      `The escrow of agreement ${milestone.agreementId} has no milestone ${milestone.index}`,
+    );
+  const isStorageAhead = lastModifiedLedger > position.ledger;
+  const target = isStorageAhead ? { ...stored, status: getLastStatus(milestone, eventChanges) } : stored;
+  const ownChanges = eventChanges.filter(({ index }) => index === milestone.index);
+  return listMilestoneChanges(milestone, target, ownChanges, position.indexedUntil);
+}
+
+function getLastStatus(milestone: MilestoneEntity, changes: MilestoneChange[]): MilestoneEntity['status'] {
+  return changes.findLast(({ index }) => index === milestone.index)?.status ?? milestone.status;
+}
+
+/** The verified constructor transferred the total, so only the issuer can have caused either problem. */
+function findEscrowProblem({ storage, balance }: EscrowSnapshot): AgreementEntity['escrowProblem'] {
+  const unpaidMilestones = storage.milestones.filter(({ status }) => !isMilestoneSettled(status));
+  if (unpaidMilestones.length === 0) return null;
+  if (!balance.isAuthorized) return 'frozen';
+  return balance.amount < sumAmounts(unpaidMilestones.map(({ amount }) => amount)) ? 'shortfall' : null;
+}
+
+async function insertTimeline(
+  manager: EntityManager,
+  agreementId: string,
+  entries: TimelineEntry[],
+): Promise<void> {
+  const sortedEntries = entries.toSorted((first, second) => first.at.getTime() - second.at.getTime());
+  await manager.insert(
+    AgreementEventEntity,
+    sortedEntries.map((entry) => ({ ...entry, agreementId })),
+  );
+}
