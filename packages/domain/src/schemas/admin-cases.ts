@@ -70,7 +70,7 @@ export const decisionSchema = z.object({
 export type Decision = z.infer<typeof decisionSchema>;
 
 export const caseDetailSchema = z.object({
-  agreement: agreementSchema.omit({ shareCode: true, shareUrl: true, viewerRole: true }),
+  agreement: agreementSchema,
   milestone: milestoneSchema,
   /** The latest attempt. Only a failed one can be replaced. */
   decision: decisionSchema.nullable(),
