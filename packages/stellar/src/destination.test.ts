@@ -105,7 +105,7 @@ describe('parseDestination with a SEP-7 URI', () => {
       memo: fc.oneof(
         fc.constant(null),
         fc
-          .string({ unit: 'binary', minLength: 1, maxLength: 7 })
+          .string({ unit: 'grapheme-composite', minLength: 1, maxLength: 7 })
           .map((value) => ({ type: 'text' as const, value })),
         fc.string({ minLength: 1, maxLength: 28 }).map((value) => ({ type: 'text' as const, value })),
         fc.bigInt(0n, 2n ** 64n - 1n).map((id) => ({ type: 'id' as const, value: id.toString() })),

@@ -5,10 +5,13 @@ export type { Memo };
 
 export const MAX_MEMO_TEXT_BYTES = 28;
 const MAX_MEMO_ID = 18_446_744_073_709_551_615n;
+/** Control characters and lone surrogates, which a review screen cannot show as they would be signed. */
+const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
 
-/** Returns why the network would refuse `memo`, in the user's words, or null. */
+/** Returns what is wrong with `memo`, in the user's words, or null. */
 export function getMemoError(memo: Memo): string | null {
   if (memo.type === 'text') {
+    if (UNPRINTABLE_CHARACTER.test(memo.value)) return 'This memo has a hidden character. Type it again.';
     return utf8ToBytes(memo.value).length > MAX_MEMO_TEXT_BYTES
       ? `This memo is too long. It can have ${MAX_MEMO_TEXT_BYTES} characters, or fewer with accents or emoji.`
       : null;

@@ -18,13 +18,12 @@ export class AccountsService {
   ) {}
 
   async getAccount(publicKey: string): Promise<Account> {
-    const [holdings, sponsoredAssetId] = await Promise.all([
-      this.fetchHoldings(publicKey),
-      this.sponsorship.findSponsoredAssetId(publicKey),
-    ]);
+    const holdings = await this.fetchHoldings(publicKey);
+    const isActive = holdings.has(NATIVE_ASSET_ID);
+    const sponsoredAssetId = await this.sponsorship.findSponsoredAssetId(publicKey, !isActive);
     return {
       publicKey,
-      isActive: holdings.has(NATIVE_ASSET_ID),
+      isActive,
       balances: [...holdings].map(([assetId, holding]) => toBalance(assetId, holding)),
       sponsoredAssetIds: sponsoredAssetId && !holdings.has(sponsoredAssetId) ? [sponsoredAssetId] : [],
     };

@@ -12,16 +12,19 @@ export interface SponsorshipTotals {
   unusedCost: bigint;
 }
 
-/** Returns the asset of the provider's unused reservation for a funded agreement. */
-export async function findUsableAssetId(manager: EntityManager, provider: string): Promise<string | null> {
-  const [row] = await manager.query<{ assetId: string }[]>(
-    `SELECT sponsorships.asset_id AS "assetId"
+/** Returns the provider's largest unused reservation for a funded agreement. */
+export async function findUsableReservation(
+  manager: EntityManager,
+  provider: string,
+): Promise<{ assetId: string; cost: bigint } | undefined> {
+  const [row] = await manager.query<{ assetId: string; cost: string }[]>(
+    `SELECT sponsorships.asset_id AS "assetId", cost
      FROM sponsorships JOIN agreements ON agreements.id = agreement_id
      WHERE provider = $1 AND agreements.status IN ('Protected', 'Disputed') AND ${IS_UNUSED_SQL}
-     LIMIT 1`,
+     ORDER BY cost DESC LIMIT 1`,
     [provider],
   );
-  return row?.assetId ?? null;
+  return row && { assetId: row.assetId, cost: BigInt(row.cost) };
 }
 
 /** A provider activates once, so several reservations for one provider count once. */

@@ -10,7 +10,7 @@ import { LedgerReader } from '../stellar/ledger-reader.ts';
 import { NetworkClock } from '../stellar/network-clock.ts';
 import { TransactionEntity } from '../transactions/transaction.entity.ts';
 import { SponsorshipEntity } from './sponsorship.entity.ts';
-import { deleteObsoleteReservations, findUsableAssetId, sumCosts } from './sponsorship.queries.ts';
+import { deleteObsoleteReservations, findUsableReservation, sumCosts } from './sponsorship.queries.ts';
 
 export interface SponsorshipRequest {
   agreementId: string;
@@ -33,8 +33,13 @@ export class SponsorshipService {
   ) {}
 
   /** Returns the asset that `publicKey` may activate at the operator's cost. */
-  findSponsoredAssetId(publicKey: string): Promise<string | null> {
-    return findUsableAssetId(this.manager, publicKey);
+  async findSponsoredAssetId(publicKey: string, createsAccount: boolean): Promise<string | null> {
+    const reservation = await findUsableReservation(this.manager, publicKey);
+    if (!reservation) return null;
+    // A provider who deleted their account after the reservation would cost more than the budget granted.
+    return calculateCost(reservation.assetId, createsAccount) <= reservation.cost
+      ? reservation.assetId
+      : null;
   }
 
   /**
@@ -44,9 +49,7 @@ export class SponsorshipService {
   async reserveActivation(request: SponsorshipRequest): Promise<boolean> {
     const { agreementId, provider, assetId } = request;
     if (!(await this.meetsMinimum(request))) return false;
-    const cost =
-      (request.createsAccount ? MIN_STARTING_BALANCE : 0n) +
-      (assetId === NATIVE_ASSET_ID ? 0n : BASE_RESERVE);
+    const cost = calculateCost(assetId, request.createsAccount);
     const feeAccountXlm = getSpendableXlm(await this.ledger.getAccount(this.config.FEE_ACCOUNT));
     const now = this.clock.getTime();
 
@@ -70,6 +73,10 @@ export class SponsorshipService {
     const minimum = (await this.availability.findAsset(assetId))?.sponsorshipMinimum;
     return typeof minimum === 'string' && total >= toStroops(minimum);
   }
+}
+
+function calculateCost(assetId: string, createsAccount: boolean): bigint {
+  return (createsAccount ? MIN_STARTING_BALANCE : 0n) + (assetId === NATIVE_ASSET_ID ? 0n : BASE_RESERVE);
 }
 
 /** Otherwise one client could hold the whole budget by preparing deposits and never signing them. */

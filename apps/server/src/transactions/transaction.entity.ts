@@ -23,6 +23,7 @@ export const IS_IN_PROGRESS_SQL = `(transactions.status = 'Pending' OR (transact
   unique: true,
   where: `type = 'activate' AND status IN ('Pending', 'Confirmed')`,
 })
+@Index('transactions_confirmed_signer_idx', ['signer', 'ledger'], { where: `status = 'Confirmed'` })
 @Index('transactions_prepared_idx', ['expiresAt'], { where: `status = 'Prepared'` })
 @Index('transactions_covered_idx', ['submittedAt'], { where: `fee_payer = 'operator'` })
 @Index('transactions_agreement_idx', ['agreementId'], { where: 'agreement_id IS NOT NULL' })

@@ -36,6 +36,8 @@ export class CreateTransactionsTables1799366400005 implements MigrationInterface
       CREATE UNIQUE INDEX transactions_pending_signer_idx ON transactions (signer) WHERE status = 'Pending';
       CREATE UNIQUE INDEX transactions_activation_idx ON transactions (signer)
         WHERE type = 'activate' AND status IN ('Pending', 'Confirmed');
+      CREATE INDEX transactions_confirmed_signer_idx ON transactions (signer, ledger)
+        WHERE status = 'Confirmed';
       CREATE INDEX transactions_prepared_idx ON transactions (expires_at) WHERE status = 'Prepared';
       CREATE INDEX transactions_covered_idx ON transactions (submitted_at) WHERE fee_payer = 'operator';
       CREATE INDEX transactions_agreement_idx ON transactions (agreement_id) WHERE agreement_id IS NOT NULL;

@@ -4,7 +4,7 @@ import { OperatorJobEntity } from './operator-job.entity.ts';
 
 export type NewOperatorJob = Pick<OperatorJobEntity, 'key' | 'request'>;
 
-/** The queue of the operator's own transactions. OperatorDispatcherService works it off. */
+/** The queue of the operator's own transactions. OperatorDispatcherService consumes it. */
 @Injectable()
 export class OperatorJobsService {
   constructor(private readonly manager: EntityManager) {}

@@ -39,14 +39,15 @@ export class AssetPreparer {
   }
 
   async prepareActivation(signer: string, assetId: string): Promise<PreparedTransaction> {
-    if ((await this.sponsorship.findSponsoredAssetId(signer)) !== assetId) {
+    const wallet = await fetchHolding(this.ledger, signer, assetId);
+    if (wallet.holding) throw createAlreadyAddedError(assetId);
+    const createsAccount = wallet.account === null;
+    if ((await this.sponsorship.findSponsoredAssetId(signer, createsAccount)) !== assetId) {
       const message =
         'Tramo activates a wallet once, for the provider of a funded agreement. Add this asset from Home instead.';
       throw new ApiException(403, 'not_sponsored', message);
     }
-    const wallet = await fetchHolding(this.ledger, signer, assetId);
-    if (wallet.holding) throw createAlreadyAddedError(assetId);
-    const action = { type: 'activate', assetId, createsAccount: wallet.account === null } as const;
+    const action = { type: 'activate', assetId, createsAccount } as const;
     return this.assembler.assembleTransaction({ signer, action, assetId, wallet });
   }
 
