@@ -8,7 +8,6 @@
   --divider: light-dark(#e9e9ee, #29292f);
   --control-border: light-dark(#85858f, #777782);
   --backdrop: light-dark(#0d0d0f73, #000000b3);
-  --paper: #ffffff;
 
   --text: light-dark(#0d0d0f, #f5f5f7);
   --text-secondary: light-dark(#5f5f69, #a1a1ab);
@@ -34,6 +33,7 @@
   --font-body: 400 0.9375rem/1.45 var(--font-family);
   --font-label: 600 0.875rem/1.25 var(--font-family);
   --font-caption: 400 0.8125rem/1.4 var(--font-family);
+  --font-code: 400 0.8125rem/1.6 ui-monospace, monospace;
   --font-pill: 600 0.75rem/1.25 var(--font-family);
   --font-section: 700 0.75rem/1.25 var(--font-family);
 

@@ -1,6 +1,0 @@
-import type { ReactNode } from 'react';
-import styles from './Spinner.module.css';
-
-export function Spinner(): ReactNode {
-  return <span aria-hidden className={styles.spinner} />;
-}

@@ -1,0 +1,6 @@
+.panel {
+  --card-padding: 20px;
+}
+.footnote {
+  text-align: center;
+}

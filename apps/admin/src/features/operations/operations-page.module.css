@@ -1,0 +1,4 @@
+.payoutAmount {
+  max-width: 40%;
+  text-align: end;
+}
