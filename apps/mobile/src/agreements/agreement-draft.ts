@@ -1,14 +1,6 @@
-import {
-  InputError,
-  parseAmountInput,
-  toDecimal,
-  toEpochMs,
-  toStroops,
-  validateTerms,
-  type FieldErrors,
-  type Role,
-} from '@tramo/domain';
+import { toDecimal, toEpochMs, toStroops, validateTerms, type FieldErrors, type Role } from '@tramo/domain';
 import type { Agreement, AgreementInput } from '@tramo/domain/schemas';
+import { readAmountField } from '../utils/amount-field';
 import { getViewerSide } from './parties';
 
 export interface MilestoneDraft {
@@ -55,16 +47,6 @@ export function hasDraftText(draft: AgreementDraft): boolean {
   return draft.title !== '' || draft.milestones.some(hasMilestoneText);
 }
 
-/** `amount` is 0 when `amountText` is invalid. */
-export function parseDraftAmount(amountText: string, locale: string): { amount: bigint; error?: string } {
-  try {
-    return { amount: parseAmountInput(amountText, locale) };
-  } catch (error) {
-    if (error instanceof InputError) return { amount: 0n, error: error.message };
-    throw error;
-  }
-}
-
 /** Converts `draft` to a request. `input` is valid only if `errors` is empty. */
 export function parseDraft(
   draft: OfferedDraft,
@@ -73,10 +55,10 @@ export function parseDraft(
 ): { input: AgreementInput; errors: FieldErrors } {
   const parseErrors: FieldErrors = {};
   const milestones = draft.milestones.map(({ title, deliverables, amountText, deadline }, index) => {
-    const { amount, error } = parseDraftAmount(amountText, locale);
+    const { amount, error } = readAmountField(amountText, locale);
     if (error) parseErrors[`milestones.${index}.amount`] = error;
     if (!deadline) parseErrors[`milestones.${index}.deadline`] = 'Choose a deadline.';
-    return { title, deliverables, amount: toDecimal(amount), deadline: deadline ?? now.toISOString() };
+    return { title, deliverables, amount: toDecimal(amount ?? 0n), deadline: deadline ?? now.toISOString() };
   });
   const input = { ...draft, milestones };
   return { input, errors: { ...validateTerms(input, now), ...parseErrors } };

@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { parseShareCode } from '@tramo/domain';
 import type {
   Agreement,
   AgreementFilter,
