@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, playHaptic } from '../../../src/components/ui';
 import { SIZES, SPACING, TYPOGRAPHY } from '../../../src/constants/theme';
-import { useTheme } from '../../../src/hooks/useTheme';
+import { useTheme } from '../../../src/hooks/use-theme';
 
 const TABS = [
   { name: 'home', title: 'Home', icon: 'wallet' },

@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import { queryClient } from '../../services/api/query-client';
 import { useSettingsStore } from '../../stores/settings-store';
 import { ThemeProvider } from '../ui';

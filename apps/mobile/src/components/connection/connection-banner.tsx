@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../hooks/use-is-online';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/use-format';
 import { getErrorMessage } from '../../services/api/api-error';
 import { queryClient } from '../../services/api/query-client';
 import { startSession } from '../../services/auth';

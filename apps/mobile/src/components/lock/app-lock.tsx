@@ -4,7 +4,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/theme';
 import { useAppStage } from '../../hooks/use-app-stage';
 import { useAutoLock } from '../../hooks/use-auto-lock';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import { unlockApp } from '../../services/vault/unlock';
 import { useLockStore } from '../../stores/lock-store';
 import { Logo } from '../ui';

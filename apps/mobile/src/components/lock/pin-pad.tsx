@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { PIN_LENGTH } from '../../services/vault/pin';
 import { Circle, Icon, Keypad, PinDots, playHaptic, Text } from '../ui';
 

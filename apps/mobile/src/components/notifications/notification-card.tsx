@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '../../constants/theme';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/use-format';
 import { capitalizeText } from '../../utils/text';
 import { Card, Circle, IconCircle, Text, type IconName } from '../ui';
 

@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 
 import { useNetworkTime } from '../../hooks/use-network-time';
 import { useMarkReadMutation, useNotificationsQuery } from '../../hooks/use-notifications';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { getErrorMessage } from '../../services/api/api-error';
 import { EmptyState, ErrorState, SkeletonRows } from '../ui';
 import { NotificationCard } from './notification-card';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import { Card, Chip, Text } from '../ui';
 
 /** The narrowest screen on which three words of 8 letters fit in a row. */

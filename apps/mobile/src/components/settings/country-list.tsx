@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import { searchCountries } from '../../services/country-search';
 import { Divider, EmptyState, IconCircle, ListRow, TextField } from '../ui';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import { FieldMessage, Shake, Text } from '../ui';
 
 export const CODE_LENGTH = 6;

@@ -4,7 +4,7 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { Button, Card, Text } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/use-theme';
 import type { DatePickerProps } from './types';
 
 /** Uses the imperative API, because the component reopens its dialog whenever a prop changes. */
