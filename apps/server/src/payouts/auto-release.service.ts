@@ -1,0 +1,105 @@
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import type { PayoutProblem } from '@tramo/domain/schemas';
+import { EntityManager } from 'typeorm';
+import { MilestoneEntity } from '../agreements/milestone.entity.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { LedgerReader } from '../stellar/ledger-reader.ts';
+import { NetworkClock } from '../stellar/network-clock.ts';
+import { TasksService } from '../tasks/tasks.service.ts';
+import { OperatorJobsService } from '../transactions/operator/operator-jobs.service.ts';
+import { type DuePayout, findDuePayouts } from './due-payouts.ts';
+import { findPayoutProblem } from './payout-problem.ts';
+import { PayoutRetryEntity } from './payout-retry.entity.ts';
+import { getRetryDelayMs, shouldNotifyParties } from './retry-policy.ts';
+
+/** Bounds the RPC requests of one run. The remaining failures are due again in the next. */
+const MAX_RETRIES_PER_RUN = 20;
+
+/**
+ * Queues `release_milestone` for each milestone whose review has ended. The job key prevents a second
+ * transaction, the contract prevents a second payment, and the indexer records the result.
+ */
+@Injectable()
+export class AutoReleaseService implements OnModuleInit {
+  private readonly logger = new Logger(AutoReleaseService.name);
+
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly clock: NetworkClock,
+    private readonly ledger: LedgerReader,
+    private readonly jobs: OperatorJobsService,
+    private readonly notifications: NotificationsService,
+    private readonly tasks: TasksService,
+  ) {}
+
+  onModuleInit(): void {
+    this.tasks.register({ name: 'auto-release', run: () => this.releaseDuePayouts() });
+  }
+
+  private async releaseDuePayouts(): Promise<void> {
+    const latestLedger = this.clock.getLatestLedger();
+    if (!latestLedger) return;
+    const payouts = await findDuePayouts(this.manager, latestLedger.closeTime);
+    await this.enqueueReleases(payouts.filter(({ failedJob }) => !failedJob));
+    const failures = payouts.flatMap((payout) =>
+      payout.failedJob ? { payout, failedJob: payout.failedJob } : [],
+    );
+    await Promise.all(
+      failures
+        .slice(0, MAX_RETRIES_PER_RUN)
+        .map(({ payout, failedJob }) => this.retryPayout(payout, failedJob)),
+    );
+  }
+
+  private async enqueueReleases(payouts: DuePayout[]): Promise<void> {
+    if (payouts.length === 0) return;
+    await this.jobs.enqueueJobs(
+      payouts.map(({ jobKey, agreementId, milestoneId, contractId, milestoneIndex }) => ({
+        key: jobKey,
+        request: { type: 'release', agreementId, milestoneId, contractId, milestoneIndex },
+      })),
+    );
+  }
+
+  /** While the ledger shows why the payout would fail, an attempt only reads it, which costs no fee. */
+  private async retryPayout(
+    payout: DuePayout,
+    failedJob: NonNullable<DuePayout['failedJob']>,
+  ): Promise<void> {
+    const problem = await findPayoutProblem(this.ledger, payout);
+    if (!problem && failedJob.isCounted) return this.enqueueReleases([payout]);
+    // A party settled or disputed the milestone first, and the indexer is about to record that.
+    const isSuperseded = failedJob.failureCode === 'state_changed';
+    await this.recordFailure(payout, failedJob.id, isSuperseded ? null : (problem ?? 'networkFailure'));
+  }
+
+  private async recordFailure(
+    payout: DuePayout,
+    failedJobId: string,
+    payoutProblem: PayoutProblem | null,
+  ): Promise<void> {
+    const { agreementId, milestoneId } = payout;
+    const attemptCount = payout.attemptCount + 1;
+    const nextAttemptAt = new Date(Date.now() + getRetryDelayMs(attemptCount, payoutProblem));
+    await this.manager.transaction(async (transaction) => {
+      const { affected } = await transaction.update(
+        MilestoneEntity,
+        { id: milestoneId, status: 'Delivered' },
+        { payoutProblem },
+      );
+      await transaction.upsert(PayoutRetryEntity, { milestoneId, failedJobId, attemptCount, nextAttemptAt }, [
+        'milestoneId',
+      ]);
+      if (!affected || !shouldNotifyParties(attemptCount, payoutProblem)) return;
+      const recipients = [payout.client, payout.provider];
+      await this.notifications.notify(transaction, {
+        type: 'payoutFailed',
+        agreementId,
+        milestoneId,
+        recipients,
+      });
+    });
+    if (payoutProblem && !payout.failedJob?.isCounted)
+      this.logger.warn('Automatic release failed', { milestoneId, payoutProblem });
+  }
+}

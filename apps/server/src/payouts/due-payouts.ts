@@ -1,0 +1,47 @@
+import type { EntityManager } from 'typeorm';
+
+export interface DuePayout {
+  jobKey: string;
+  agreementId: string;
+  milestoneId: string;
+  milestoneIndex: number;
+  contractId: string;
+  assetId: string;
+  client: string;
+  provider: string;
+  /** Stroops. */
+  amount: string;
+  attemptCount: number;
+  /** Null before the first attempt. `isCounted` is true once the failure has had its backoff. */
+  failedJob: { id: string; failureCode: string; isCounted: boolean } | null;
+}
+
+const BATCH_SIZE = 1_000;
+
+// A party's own pending call settles or disputes the milestone first, so no release competes with it.
+// First attempts come before retries, so that failing payouts cannot fill a batch.
+const DUE_PAYOUTS_SQL = `
+  SELECT job_key AS "jobKey", a.id AS "agreementId", m.id AS "milestoneId", m.index AS "milestoneIndex",
+    a.contract_id AS "contractId", a.asset_id AS "assetId", a.client_pub_key AS client,
+    a.provider_pub_key AS provider, m.amount, coalesce(retry.attempt_count, 0) AS "attemptCount",
+    CASE WHEN job.id IS NOT NULL THEN json_build_object(
+      'id', job.id::text,
+      'failureCode', job.failure_code,
+      'isCounted', job.id IS NOT DISTINCT FROM retry.failed_job_id
+    ) END AS "failedJob"
+  FROM milestones m
+  JOIN agreements a ON a.id = m.agreement_id
+  CROSS JOIN concat('release:', m.id) AS job_key
+  LEFT JOIN payout_retries retry ON retry.milestone_id = m.id
+  LEFT JOIN LATERAL (SELECT * FROM operator_jobs WHERE key = job_key ORDER BY id DESC LIMIT 1) job ON true
+  WHERE m.status = 'Delivered' AND m.review_ends_at <= $1 AND a.auto_release
+    AND (job.id IS NULL OR job.status = 'Failed')
+    AND (retry.next_attempt_at IS NULL OR retry.next_attempt_at <= $2)
+    AND NOT EXISTS (SELECT FROM transactions t WHERE t.milestone_id = m.id AND t.status = 'Pending')
+  ORDER BY job.id IS NOT NULL, m.review_ends_at
+  LIMIT $3`;
+
+/** Returns the automatic releases that need an attempt now: not started, or failed and past their backoff. */
+export function findDuePayouts(manager: EntityManager, networkTime: Date): Promise<DuePayout[]> {
+  return manager.query(DUE_PAYOUTS_SQL, [networkTime, new Date(), BATCH_SIZE]);
+}
