@@ -1,8 +1,9 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Check, Column, Entity, PrimaryColumn } from 'typeorm';
 import { TimeColumn } from '../database/columns.ts';
 
 /** The indexer's position. The table has one row, from the first run on. */
 @Entity('indexer_cursor')
+@Check('indexer_cursor_id_check', 'id')
 export class IndexerCursorEntity {
   @PrimaryColumn('boolean')
   id: boolean;

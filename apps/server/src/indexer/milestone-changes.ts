@@ -41,6 +41,14 @@ export function toMilestoneChange(
   }
 }
 
+/** Sorts by time, which has a resolution of one second, and then by the order in `eventChanges`. */
+export function sortChanges(changes: MilestoneChange[], eventChanges: MilestoneChange[]): MilestoneChange[] {
+  return changes.toSorted(
+    (first, second) =>
+      first.at.getTime() - second.at.getTime() || eventChanges.indexOf(first) - eventChanges.indexOf(second),
+  );
+}
+
 /**
  * Returns the changes that take `milestone` to `target`, in order. Each is the one in `eventChanges`
  * or, if its event was lost, has only what contract storage shows and is dated `detectedAt`.

@@ -7,9 +7,9 @@ import type { Notice } from '../notifications/notifications.service.ts';
 import type { EscrowSnapshot } from '../stellar/ledger-reader.ts';
 import type { IndexerPosition } from './event-page.ts';
 import type { AcceptedAgreement } from './find-agreements.ts';
-import { listMilestoneChanges, type MilestoneChange } from './milestone-changes.ts';
+import { listMilestoneChanges, type MilestoneChange, sortChanges } from './milestone-changes.ts';
 import { buildMilestoneNotices, buildNotice } from './notices.ts';
-import { type TimelineEntry, toTimelineEntries } from './timeline.ts';
+import { buildTimelineEntries, type Funding } from './timeline.ts';
 import { writeMilestoneChange } from './write-milestone-change.ts';
 
 /** What one batch learned about an agreement whose deployment is verified. */
@@ -17,11 +17,14 @@ export interface AgreementUpdate {
   /** As stored before the batch. */
   agreement: AcceptedAgreement;
   /** Set if the deployment is part of this batch. */
-  funding: { at: Date; txHash: string } | null;
+  funding: Funding | null;
   eventChanges: MilestoneChange[];
 }
 
-/** Copies an escrow's state at `position` to the database, and returns the notices to send. Nothing else changes a funded agreement. */
+/**
+ * Copies an escrow's state at `position` to the database, and returns the notices to send.
+ * Nothing else changes a funded agreement.
+ */
 export async function syncAgreement(
   manager: EntityManager,
   { agreement, funding, eventChanges }: AgreementUpdate,
@@ -47,13 +50,11 @@ export async function syncAgreement(
     ...(funding && { fundedAt: funding.at, fundingTxHash: funding.txHash }),
   });
 
-  const timeline = toTimelineEntries(changes);
-  if (funding) timeline.unshift({ type: 'funded', actorRole: 'client', milestoneIndex: null, ...funding });
-  if (status === 'Completed' && changes.length > 0) {
-    const at = new Date(Math.max(...changes.map((change) => change.at.getTime())));
-    timeline.push({ type: 'completed', actorRole: null, milestoneIndex: null, txHash: null, at });
-  }
-  await insertTimeline(manager, agreement.id, timeline);
+  const timeline = buildTimelineEntries(funding, sortChanges(changes, eventChanges), status);
+  await manager.insert(
+    AgreementEventEntity,
+    timeline.map((entry) => ({ ...entry, agreementId: agreement.id })),
+  );
 
   const fundingNotices = funding && !escrowProblem ? [buildNotice('funded', agreement, 'client')] : [];
   return [...fundingNotices, ...buildMilestoneNotices(agreement, changes)];
@@ -90,16 +91,4 @@ function findEscrowProblem({ storage, balance }: EscrowSnapshot): AgreementEntit
   if (unpaidMilestones.length === 0) return null;
   if (!balance.isAuthorized) return 'frozen';
   return balance.amount < sumAmounts(unpaidMilestones.map(({ amount }) => amount)) ? 'shortfall' : null;
-}
-
-async function insertTimeline(
-  manager: EntityManager,
-  agreementId: string,
-  entries: TimelineEntry[],
-): Promise<void> {
-  const sortedEntries = entries.toSorted((first, second) => first.at.getTime() - second.at.getTime());
-  await manager.insert(
-    AgreementEventEntity,
-    sortedEntries.map((entry) => ({ ...entry, agreementId })),
-  );
 }

@@ -1,8 +1,14 @@
+import type { AgreementStatus } from '@tramo/domain';
 import type { SettlementAction } from '@tramo/domain/schemas';
 import type { AgreementEventEntity } from '../agreements/agreement-event.entity.ts';
 import type { MilestoneChange } from './milestone-changes.ts';
 
-export type TimelineEntry = Omit<AgreementEventEntity, 'id' | 'agreementId'>;
+export interface Funding {
+  at: Date;
+  txHash: string;
+}
+
+type TimelineEntry = Omit<AgreementEventEntity, 'id' | 'agreementId'>;
 type Attribution = Pick<TimelineEntry, 'type' | 'actorRole'>;
 
 const SETTLEMENT_ATTRIBUTIONS: Record<Exclude<SettlementAction, 'resolve'>, Attribution> = {
@@ -12,16 +18,33 @@ const SETTLEMENT_ATTRIBUTIONS: Record<Exclude<SettlementAction, 'resolve'>, Attr
   reclaim: { type: 'reclaimed', actorRole: 'client' },
 };
 
-/** Omits a settlement whose event was lost: every settlement entry names its cause, and storage does not. */
-export function toTimelineEntries(changes: MilestoneChange[]): TimelineEntry[] {
-  return changes.flatMap((change) => {
+/** `changes` must be sorted by time; `status` is the agreement's status after them. */
+export function buildTimelineEntries(
+  funding: Funding | null,
+  changes: MilestoneChange[],
+  status: AgreementStatus,
+): TimelineEntry[] {
+  const entries: TimelineEntry[] = [];
+  if (funding) entries.push({ type: 'funded', actorRole: 'client', milestoneIndex: null, ...funding });
+  for (const change of changes) {
+    const { index: milestoneIndex, txHash, at } = change;
     const attribution = getAttribution(change);
-    return attribution
-      ? { ...attribution, milestoneIndex: change.index, txHash: change.txHash, at: change.at }
-      : [];
-  });
+    if (attribution) entries.push({ ...attribution, milestoneIndex, txHash, at });
+  }
+  const lastChange = changes.at(-1);
+  if (lastChange && status === 'Completed') {
+    entries.push({
+      type: 'completed',
+      actorRole: null,
+      milestoneIndex: null,
+      txHash: null,
+      at: lastChange.at,
+    });
+  }
+  return entries;
 }
 
+/** Returns null for a settlement whose event was lost: contract storage does not hold its cause. */
 export function getAttribution(change: MilestoneChange): Attribution | null {
   if (change.status === 'Delivered') return { type: 'delivered', actorRole: 'provider' };
   if (change.status === 'Disputed') return { type: 'disputed', actorRole: change.openedBy };

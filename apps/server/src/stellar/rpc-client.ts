@@ -21,7 +21,7 @@ interface RawLedgerRange {
   oldestLedgerCloseTime: string | number;
 }
 
-type JsonRpcResponse<Result> = { result: Result } | { error: { code: number; message: string } };
+type JsonRpcResponse<Result> = { result?: Result; error?: { code?: number; message?: string } } | null;
 
 /** A request gave no result. `code` is the JSON-RPC error code, or null for any other cause. */
 export class RpcError extends Error {
@@ -138,10 +138,9 @@ export class RpcClient {
     } catch (cause) {
       throw new RpcError(`RPC method ${method} got no response: ${String(cause)}`, null, { cause });
     }
-    if ('error' in body) {
-      throw new RpcError(`RPC method ${method} failed: ${body.error.message}`, body.error.code);
-    }
-    return body.result;
+    if (body?.result) return body.result;
+    const { code = null, message = 'the response has no result' } = body?.error ?? {};
+    throw new RpcError(`RPC method ${method} failed: ${message}`, code);
   }
 }
 

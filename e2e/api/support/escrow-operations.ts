@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+import { Address, Contract, nativeToScVal, Operation, xdr } from '@stellar/stellar-sdk';
+import { type Instant, type MilestoneAction, toEpochSeconds } from '@tramo/domain';
+
+export interface EscrowDeployment {
+  /** Hexadecimal, like `salt`. */
+  wasmHash: string;
+  salt: string;
+  client: string;
+  provider: string;
+  arbiter: string;
+  token: string;
+  autoRelease: boolean;
+  reviewDays: number;
+  milestones: { amount: bigint; deadline: Instant }[];
+  feeRecipient: string;
+  operatorFee: bigint;
+}
+
+function toStruct(fields: Record<string, unknown>) {
+  return nativeToScVal(fields, {
+    type: Object.fromEntries(Object.keys(fields).map((name) => [name, ['symbol', null]])),
+  });
+}
+
+export function buildDeployOperation(deployment: EscrowDeployment) {
+  const terms = toStruct({
+    arbiter: new Address(deployment.arbiter),
+    auto_release: deployment.autoRelease,
+    client: new Address(deployment.client),
+    milestones: deployment.milestones.map(({ amount, deadline }) =>
+      toStruct({
+        amount: nativeToScVal(amount, { type: 'i128' }),
+        deadline: nativeToScVal(toEpochSeconds(deadline), { type: 'u64' }),
+      }),
+    ),
+    provider: new Address(deployment.provider),
+    review_days: xdr.ScVal.scvU32(deployment.reviewDays),
+    token: new Address(deployment.token),
+  });
+  return Operation.createCustomContract({
+    address: new Address(deployment.client),
+    wasmHash: Buffer.from(deployment.wasmHash, 'hex'),
+    salt: Buffer.from(deployment.salt, 'hex'),
+    constructorArgs: [
+      terms,
+      new Address(deployment.feeRecipient).toScVal(),
+      nativeToScVal(deployment.operatorFee, { type: 'i128' }),
+    ],
+  });
+}
+
+/** Uses a random evidence hash, and resolves with a refund. */
+export function buildCallOperation(
+  contractId: string,
+  action: MilestoneAction,
+  milestoneIndex: number,
+  signer: string,
+) {
+  const evidenceHash = nativeToScVal(randomBytes(32));
+  const calls: Record<MilestoneAction, [string, ...xdr.ScVal[]]> = {
+    recordDelivery: ['record_delivery', evidenceHash],
+    approve: ['approve_milestone'],
+    release: ['release_milestone'],
+    openDispute: ['open_dispute', new Address(signer).toScVal(), evidenceHash],
+    resolve: ['resolve_milestone', xdr.ScVal.scvU32(1)],
+    refund: ['refund_milestone'],
+    reclaim: ['reclaim_milestone'],
+  };
+  const [functionName, ...otherArguments] = calls[action];
+  return new Contract(contractId).call(functionName, xdr.ScVal.scvU32(milestoneIndex), ...otherArguments);
+}
