@@ -4,6 +4,7 @@ export * from './clients/api-wallet.ts';
 export * from './clients/create-user.ts';
 export * from './clients/email-code.ts';
 export * from './clients/http.ts';
+export * from './database.ts';
 export * from './dev-keys.ts';
 export * from './paths.ts';
 export * from './sample-data/availability.ts';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { getAgreementActions, getOtherRole, listAgreementSubjects, type Role } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
-import { EntityManager, type FindOptionsWhere } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import type { Caller } from '../auth/access.decorator.ts';
 import { AvailabilityService } from '../availability/availability.service.ts';
 import { ApiException } from '../common/api.exception.ts';
@@ -36,7 +36,8 @@ export class DraftsService {
   async acceptDraft(caller: Caller, id: string, shareCode: string): Promise<Agreement> {
     const now = await this.clock.fetchTime();
     await this.manager.transaction(async (transaction) => {
-      const agreement = await lockAgreement(transaction, { id, shareCode });
+      const agreement = await lockAgreement(transaction, id);
+      if (agreement.shareCode !== shareCode) throw createNotFoundError();
       const callerRole = getPartyRole(agreement, caller.publicKey);
       const acceptingRole = getOtherRole(agreement.creatorRole);
       const isRepeatedRequest = callerRole === acceptingRole;
@@ -67,7 +68,7 @@ export class DraftsService {
   async cancelDraft(publicKey: string, id: string): Promise<Agreement> {
     const now = this.clock.getTime();
     await this.manager.transaction(async (transaction) => {
-      const agreement = await lockAgreement(transaction, { id });
+      const agreement = await lockAgreement(transaction, id);
       const role = getPartyRole(agreement, publicKey);
       if (!role) throw createNotFoundError();
       if (agreement.status === 'Cancelled') return;
@@ -90,12 +91,9 @@ export class DraftsService {
   }
 }
 
-async function lockAgreement(
-  transaction: EntityManager,
-  where: FindOptionsWhere<AgreementEntity>,
-): Promise<AgreementEntity> {
+async function lockAgreement(transaction: EntityManager, id: string): Promise<AgreementEntity> {
   const agreement = await transaction.findOne(AgreementEntity, {
-    where,
+    where: { id },
     lock: { mode: 'pessimistic_write' },
   });
   if (!agreement) throw createNotFoundError();

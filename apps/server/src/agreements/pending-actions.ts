@@ -7,6 +7,7 @@ import {
   type StoredMilestoneStatus,
 } from '@tramo/domain';
 import { selectJsonArray } from '../database/sql.ts';
+import { IS_IN_PROGRESS_SQL } from '../transactions/transaction.entity.ts';
 
 /** A submitted transaction that the indexer has not applied yet. */
 export type PendingAction =
@@ -19,7 +20,8 @@ interface StoredMilestone {
 
 /** Selects the PendingAction array of the agreement aliased as `a`. */
 export const PENDING_ACTIONS_SQL = selectJsonArray(
-  'SELECT type, milestone_id AS "milestoneId" FROM pending_agreement_actions WHERE agreement_id = a.id',
+  `
+  SELECT type, milestone_id AS "milestoneId" FROM transactions WHERE agreement_id = a.id AND ${IS_IN_PROGRESS_SQL}`,
 );
 
 export function deriveAgreementStatus(

@@ -1,6 +1,17 @@
 import { DataSource, type DataSourceOptions, MigrationExecutor } from 'typeorm';
 import { ConfigError } from '../config/config.ts';
 import { acquireTransactionLock } from './advisory-lock.ts';
+import { MIGRATIONS } from './migrations/index.ts';
+import { SnakeCaseNamingStrategy } from './snake-case-naming.strategy.ts';
+
+export const SCHEMA_OPTIONS = {
+  type: 'postgres',
+  // Selects gen_random_uuid(), which is built into PostgreSQL 13 and later.
+  uuidExtension: 'pgcrypto',
+  installExtensions: false,
+  namingStrategy: new SnakeCaseNamingStrategy(),
+  migrations: MIGRATIONS,
+} satisfies DataSourceOptions;
 
 /** Connects and applies pending migrations. */
 export async function openDataSource(options: DataSourceOptions): Promise<DataSource> {
