@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { dropDatabase, hasDatabase } from '../database.ts';
 import { resolveProjectPath } from '../paths.ts';
 
-const DATA_DIRECTORY = resolveProjectPath('.data');
+const DATA_DIRECTORY = resolveProjectPath('.data/dev');
 /** Written last, so an interrupted first start is repeated. */
 const SETUP_MARKER_FILE = join(DATA_DIRECTORY, 'setup-complete');
 
@@ -21,7 +21,7 @@ export async function hasDevData(): Promise<boolean> {
 export async function resetDevData(): Promise<void> {
   await dropDatabase(DEV_DATABASE_NAME);
   await rm(DATA_DIRECTORY, { recursive: true, force: true });
-  await mkdir(DATA_DIRECTORY);
+  await mkdir(DATA_DIRECTORY, { recursive: true });
 }
 
 export function markSetupComplete(): Promise<void> {
