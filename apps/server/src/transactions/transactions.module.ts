@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '../accounts/accounts.module.ts';
 import { AvailabilityModule } from '../availability/availability.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { SponsorshipModule } from '../sponsorship/sponsorship.module.ts';
 import { FeeCoverageService } from './fees/fee-coverage.service.ts';
 import { NetworkFeesService } from './fees/network-fees.service.ts';
@@ -30,6 +31,7 @@ import { TransactionsController } from './transactions.controller.ts';
     TypeOrmModule.forFeature([TransactionEntity, OperatorJobEntity]),
     AccountsModule,
     AvailabilityModule,
+    NotificationsModule,
     SponsorshipModule,
   ],
   controllers: [TransactionsController],

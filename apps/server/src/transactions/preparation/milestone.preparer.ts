@@ -6,6 +6,7 @@ import { describeReceiveProblem, fetchHolding, findReceiveProblem } from '../../
 import { getMilestoneAsParty } from '../../agreements/agreement-access.ts';
 import type { MilestoneEntity } from '../../agreements/milestone.entity.ts';
 import { ApiException } from '../../common/api.exception.ts';
+import { NotificationsService } from '../../notifications/notifications.service.ts';
 import { LedgerReader } from '../../stellar/ledger-reader.ts';
 import { NetworkClock } from '../../stellar/network-clock.ts';
 import { SimulationError } from '../simulation.ts';
@@ -35,6 +36,7 @@ export class MilestonePreparer {
     private readonly manager: EntityManager,
     private readonly ledger: LedgerReader,
     private readonly clock: NetworkClock,
+    private readonly notifications: NotificationsService,
     private readonly assembler: TransactionAssemblerService,
   ) {}
 
@@ -45,8 +47,9 @@ export class MilestonePreparer {
     if (!contractId || !actions.includes(call.type)) throw createMilestoneRefusal(call.type, milestone, role);
 
     const wallet = await fetchHolding(this.ledger, signer, assetId);
-    if (!wallet.account)
+    if (!wallet.account) {
       throw new ApiException(409, 'wallet_inactive', 'Activate your wallet first, then try again.');
+    }
     const action = { ...call, contractId, milestoneIndex: milestone.index };
     try {
       return await this.assembler.assembleTransaction({
@@ -58,30 +61,48 @@ export class MilestonePreparer {
         milestoneId,
       });
     } catch (error) {
-      const payeeRole = PAYEE_ROLES[call.type];
-      const isFailedPayout =
-        payeeRole && error instanceof SimulationError && error.failureCode !== 'state_changed';
-      throw (isFailedPayout && (await this.explainFailedPayout(milestone, payeeRole, role))) || error;
+      if (error instanceof SimulationError && error.failureCode !== 'state_changed') {
+        await this.assertPayoutPossible(call.type, milestone, role);
+      }
+      throw error;
     }
   }
 
-  /** The asset contract has one error for the sender's and the recipient's side; the ledger shows which it is. */
-  private async explainFailedPayout(
-    { agreement, amount }: MilestoneEntity,
-    payeeRole: Role,
+  /** The asset contract's errors do not say which side of a transfer is at fault; the ledger does. */
+  private async assertPayoutPossible(
+    action: PartyAction,
+    milestone: MilestoneEntity,
     callerRole: Role,
-  ): Promise<ApiException | null> {
-    const payee = payeeRole === 'client' ? agreement.clientPubKey : agreement.providerPubKey;
-    const problem =
-      payee && findReceiveProblem(await fetchHolding(this.ledger, payee, agreement.assetId), amount);
-    if (problem) {
-      const walletName = payeeRole === callerRole ? 'Your wallet' : `The ${payeeRole}’s wallet`;
-      const message = `${describeReceiveProblem(problem, walletName, agreement.assetId)} The money stays protected until then.`;
-      return new ApiException(409, problem, message);
+  ): Promise<void> {
+    const { assetId, clientPubKey, providerPubKey, escrowProblem } = milestone.agreement;
+    const payeeRole = PAYEE_ROLES[action];
+    const payee = payeeRole && { client: clientPubKey, provider: providerPubKey }[payeeRole];
+    if (!payee) return;
+    if (escrowProblem) {
+      const message =
+        'The asset’s issuer has frozen or taken back the money in this agreement. Only the issuer can undo that.';
+      throw new ApiException(409, 'asset_frozen', message);
     }
-    if (agreement.escrowProblem === null) return null;
-    const message =
-      'The asset’s issuer has frozen or taken back the money in this agreement. Only the issuer can undo that.';
-    return new ApiException(409, 'asset_frozen', message);
+
+    const problem = findReceiveProblem(await fetchHolding(this.ledger, payee, assetId), milestone.amount);
+    if (!problem) return;
+    if (action === 'approve') await this.notifyBlockedProvider(milestone, payee);
+    const walletName = payeeRole === callerRole ? 'Your wallet' : `The ${payeeRole}’s wallet`;
+    const explanation = describeReceiveProblem(problem, walletName, assetId);
+    throw new ApiException(409, problem, `${explanation} The money stays protected.`);
+  }
+
+  private notifyBlockedProvider(
+    { id: milestoneId, agreementId }: MilestoneEntity,
+    provider: string,
+  ): Promise<void> {
+    return this.manager.transaction((transaction) =>
+      this.notifications.notify(transaction, {
+        type: 'approvalBlocked',
+        agreementId,
+        milestoneId,
+        recipients: [provider],
+      }),
+    );
   }
 }
