@@ -35,8 +35,13 @@ function redirectWithMessage(response: Response, message: string): void {
 }
 
 /** Serves the test logins, the inbox, the faucet and the time control. */
-export function createDevPage(stack: Stack, previewUrl: string): Express {
+export function createDevPage(stack: Stack, previewPort: number): Express {
   const app = express().use(express.urlencoded());
+
+  // The preview uses this page's hostname, because browsers deny storage to a cross-site frame.
+  function redirectToPreview(response: Response, parameters: Record<string, string>): void {
+    response.redirect(`http://${response.req.hostname}:${previewPort}/?${new URLSearchParams(parameters)}`);
+  }
 
   app.get('/', (request, response) => response.send(renderHome(stack, request.query.message?.toString())));
   app.get('/dev-page.css', (_request, response) =>
@@ -48,11 +53,11 @@ export function createDevPage(stack: Stack, previewUrl: string): Express {
     response.send(stack.mail.inbox[Number(request.params.index)]?.html),
   );
 
-  app.get('/phones/new', (_request, response) => response.redirect(`${previewUrl}/?phone=${randomUUID()}`));
+  app.get('/phones/new', (_request, response) => redirectToPreview(response, { phone: randomUUID() }));
   for (const role of ROLES) {
     app.get(`/phones/${role}`, async (_request, response) => {
       const { mnemonic, token } = await createUser(stack, { ...DEMO_LOGINS[role], xlm: '0' });
-      response.redirect(`${previewUrl}/?${new URLSearchParams({ phone: role, mnemonic, token })}`);
+      redirectToPreview(response, { phone: role, mnemonic, token });
     });
   }
 

@@ -84,14 +84,13 @@ async function runDevCommand(): Promise<void> {
   const apiUrl = new URL(`http://${getLanHost()}:${await getPort({ port: 3000 })}`);
   const devPagePort = await getPort({ port: 3001 });
   const previewPort = await getPort({ port: 8081 });
-  const previewUrl = `http://localhost:${previewPort}`;
 
   const stack = await startDevStack(apiUrl, previewPort);
-  await once(createDevPage(stack, previewUrl).listen(devPagePort, '127.0.0.1'), 'listening');
+  await once(createDevPage(stack, previewPort).listen(devPagePort, '127.0.0.1'), 'listening');
   console.log(`
 Tramo is running. Ctrl-C stops everything.
   Dev page         http://127.0.0.1:${devPagePort}  (test logins, inbox, faucet, advance time)
-  Browser preview  ${previewUrl}
+  Browser preview  http://localhost:${previewPort}
   Admin console    ${stack.apiUrl}/console
   API docs         ${stack.apiUrl}/docs
   Phone            scan Expo's QR code with a development build; it calls ${apiUrl.origin}
