@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { receiveCode, type TestStack } from '@tramo/dev-stack';
-import { approveUnlock, getHeading, openTab, pressButton } from './phone.ts';
+import { approveUnlock, getButton, getHeading, openTab, pressButton } from './phone.ts';
 
 export function getField(page: Page, name: string | RegExp) {
   return page.getByRole('textbox', { name, exact: true });
@@ -60,6 +60,13 @@ export async function requestCode(page: Page, stack: TestStack, email = `${rando
 export async function signIn(page: Page, stack: TestStack, email?: string) {
   await getField(page, 'Sign-in code').fill(await requestCode(page, stack, email));
   await expect(getField(page, 'Sign-in code')).toBeHidden();
+}
+
+export async function signOut(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+  await expect(getButton(page, /^Sign in/)).toBeVisible();
 }
 
 export async function readWalletAddress(page: Page) {

@@ -20,6 +20,7 @@ const ICONS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   released: { icon: 'lock-open-outline', tone: 'success' },
   refunded: { icon: 'return-down-back', tone: 'success' },
   payoutFailed: { icon: 'warning-outline', tone: 'danger' },
+  approvalBlocked: { icon: 'warning-outline', tone: 'warning' },
   expired: { icon: 'time-outline', tone: 'neutral' },
 };
 
