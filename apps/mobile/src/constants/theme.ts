@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 const FIXED_COLORS = {
   transparent: 'transparent',
+  switchOn: '#3562F5',
   onPrimary: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',
   media: '#000000',
@@ -100,11 +101,17 @@ export const SIZES = {
   tabBar: 56,
   slider: 64,
   heroIcon: 76,
+  addressField: 84,
   thumbnail: 92,
   progressRing: 112,
   textArea: 112,
   stepIndicator: 120,
   qrCode: 208,
+  compactScreenWidth: 360,
+  compactQrCode: 144,
+  switchTrack: 50,
+  switchThumb: 26,
+  compactScreenWidth: 360,
   compactScreenHeight: 640,
 };
 

@@ -34,18 +34,22 @@ async function fetchPage(
   return (await api.get<ActivityPage>('/activity', { params: { filter, cursor }, signal })).data;
 }
 
-/**
- * Only the latest page is polled and kept for offline use. Older pages never change, and one infinite
- * query would request and store every loaded page on each poll.
- */
-export function useActivityFeed(filter: ActivityFilter): ActivityFeed {
-  const latestPageQuery = useQuery({
+export function useLatestActivityQuery(filter: ActivityFilter): UseQueryResult<ActivityPage> {
+  return useQuery({
     queryKey: ['activity', 'latest', filter],
     queryFn: ({ signal }) => fetchPage(filter, null, signal),
     enabled: useIsFocused(),
     refetchInterval: ({ state }) =>
       state.data?.items[0]?.status === 'pending' ? PENDING_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
   });
+}
+
+/**
+ * Only the latest page is polled and kept for offline use. Older pages never change, and one infinite
+ * query would request and store every loaded page on each poll.
+ */
+export function useActivityFeed(filter: ActivityFilter): ActivityFeed {
+  const latestPageQuery = useLatestActivityQuery(filter);
   const historyKey = ['activity', 'history', filter];
   const historyQuery = useInfiniteQuery({
     queryKey: historyKey,

@@ -21,6 +21,9 @@ export function useAvailability(): AvailabilityState {
     queryKey: ['availability'],
     queryFn: async ({ signal }) => (await api.get<AvailabilityConfig>('/availability', { signal })).data,
     refetchInterval: POLL_INTERVAL_MS,
+    // Many components use the rules, and each would otherwise request them when it mounts.
+    staleTime: POLL_INTERVAL_MS,
+    refetchOnWindowFocus: 'always',
   });
   const market = profileQuery.data && {
     country: profileQuery.data.country,

@@ -38,8 +38,8 @@ interface RecipientForm {
 }
 
 function getDraftMemo(): Memo | null {
-  const { memo, requestedMemo } = useSendDraftStore.getState();
-  if (memo === requestedMemo) return memo;
+  const { memo, request } = useSendDraftStore.getState();
+  if (memo === request?.memo) return memo;
   return memo?.value.trim() ? { type: memo.type, value: memo.value.trim() } : null;
 }
 

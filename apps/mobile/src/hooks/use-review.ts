@@ -45,7 +45,7 @@ export function useReview(request: SigningRequest): Review {
 
   const query = useQuery({
     queryKey: ['prepared-transaction', reviewId, request],
-    queryFn: () => prepareTransaction(request, publicKey),
+    queryFn: ({ signal }) => prepareTransaction(request, publicKey, signal),
     // The next sequence number is unknown until the previous transaction ends.
     enabled: !isSigning && !hasSubmissionInFlight,
     refetchInterval: ({ state }) =>

@@ -13,8 +13,8 @@ interface SendDraft {
   addressText: string;
   /** null while the memo field is closed. */
   memo: Memo | null;
-  /** The memo of a payment request, which is sent byte for byte unless the user edits it. */
-  requestedMemo: Memo | null;
+  /** The address and memo of a payment request. That memo is sent byte for byte unless the user edits it. */
+  request: { address: string; memo: Memo } | null;
   recipient: Recipient | null;
   assetId: string | null;
   /** Keypad input, with "." as the decimal separator in every locale. */
@@ -25,7 +25,7 @@ interface SendDraft {
 export const useSendDraftStore = create<SendDraft>(() => ({
   addressText: '',
   memo: null,
-  requestedMemo: null,
+  request: null,
   recipient: null,
   assetId: null,
   amountText: '',
@@ -38,11 +38,13 @@ export function resetSendDraft(initialValues: Partial<Pick<SendDraft, 'assetId' 
 
 /** Fills the draft from an address or a payment request. A move-out keeps its asset. */
 export function applyDestination({ address, assetId, amount, memo }: Destination): void {
-  useSendDraftStore.setState((draft) => ({
+  const { request, isMoveOut, memo: currentMemo } = useSendDraftStore.getState();
+  // A typed memo is kept, but the memo of a request belongs to its address.
+  const isMemoObsolete = request?.memo === currentMemo && request.address !== address;
+  useSendDraftStore.setState({
     addressText: address,
-    // A typed memo is kept, but the previous request's memo belongs to the previous recipient.
-    memo: memo ?? (draft.memo === draft.requestedMemo ? null : draft.memo),
-    requestedMemo: memo,
-    ...(assetId && !draft.isMoveOut && { assetId, amountText: amount ? toDecimal(amount) : '' }),
-  }));
+    ...(isMemoObsolete && { memo: null, request: null }),
+    ...(memo && { memo, request: { address, memo } }),
+    ...(assetId && !isMoveOut && { assetId, amountText: amount ? toDecimal(amount) : '' }),
+  });
 }

@@ -1,3 +1,5 @@
+import type { TransactionStatus } from '@tramo/domain/schemas';
+
 import type { SigningRequest } from '../services/signing/signing-request';
 import { createWalletStore } from './create-wallet-store';
 
@@ -7,8 +9,8 @@ export interface Submission {
   envelopeXdr: string;
   signedAt: string;
   /** "signed" until the server acknowledges the envelope. */
-  status: 'signed' | 'pending' | 'confirmed' | 'failed';
-  failureMessage: string | null;
+  status: 'signed' | TransactionStatus['status'];
+  failure: TransactionStatus['failure'];
   isResultSeen: boolean;
 }
 
@@ -20,6 +22,11 @@ export const useSubmissionStore = createWalletStore<{ submission: Submission | n
 
 export function isInFlight(submission: Submission | null): boolean {
   return submission?.status === 'signed' || submission?.status === 'pending';
+}
+
+/** True if the record of the transaction is lost, so that it must be neither called failed nor repeated. */
+export function isOutcomeUnknown({ failure }: Submission): boolean {
+  return failure?.code === 'outcome_unknown';
 }
 
 /** Does nothing if `hash` is no longer the latest submission, as after the wallet was removed. */

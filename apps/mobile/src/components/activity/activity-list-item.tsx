@@ -1,20 +1,22 @@
 import { getAssetCode } from '@tramo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ActivityRow } from '../../activity/activity-rows';
 import { describeActivity } from '../../activity/activity-text';
-import { RADII, SPACING } from '../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { cacheActivityItem } from '../../hooks/use-activity-queries';
 import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFormat } from '../../hooks/use-format';
 import { useTheme } from '../../hooks/use-theme';
+import { truncateAmount } from '../../utils/truncate-amount';
 import { Divider, ListRow, SectionLabel } from '../ui';
 
 export function ActivityListItem({ row, now }: { row: ActivityRow; now: Date }): ReactNode {
   const { colors } = useTheme();
   const { formatAmount, formatDay, formatTime } = useFormat();
+  const isCompact = useWindowDimensions().width < SIZES.compactScreenWidth;
   const maskAmount = useBalanceMask();
   const { item, day, isFirstOfDay, isLastOfDay } = row;
   const { title, icon, tone, subject, sign, amountColor } = describeActivity(item);
@@ -44,8 +46,8 @@ export function ActivityListItem({ row, now }: { row: ActivityRow; now: Date }):
           icon={icon}
           tone={tone}
           title={title}
-          subtitle={`${subject} · ${formatTime(item.at)}`}
-          value={maskAmount(sign + formatAmount(item.amount))}
+          subtitle={isCompact ? subject : `${subject} · ${formatTime(item.at)}`}
+          value={maskAmount(sign + formatAmount(truncateAmount(item.amount)))}
           valueCaption={getAssetCode(item.assetId)}
           valueColor={amountColor}
           onPress={openDetail}

@@ -23,7 +23,7 @@ const EMPTY_STATES: Record<ActivityFilter, ComponentProps<typeof EmptyState>> = 
   all: {
     icon: 'time-outline',
     title: 'No activity yet',
-    message: 'Everything you send, receive or lock appears here.',
+    message: 'Money that you send, receive or lock in an agreement appears here.',
     action: RECEIVE_ACTION,
   },
   payments: {

@@ -8,11 +8,23 @@ import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useAgreementOverviewQuery } from '../../hooks/use-agreement-queries';
 import { useFormat } from '../../hooks/use-format';
-import { useOfflineReason } from '../../hooks/use-offline-reason';
+import { useIsOnline } from '../../hooks/use-is-online';
 import { startSend } from '../../send/start-send';
 import type { Holding } from '../../utils/holdings';
 import { ConnectionBanner } from '../connection/connection-banner';
-import { Address, Amount, AssetIcon, Button, KeyValueRow, Notice, RowGroup, Screen, Text } from '../ui';
+import {
+  Address,
+  Amount,
+  AssetIcon,
+  Button,
+  ButtonRow,
+  KeyValueRow,
+  Notice,
+  RowGroup,
+  Screen,
+  Text,
+} from '../ui';
+import { AssetActivity } from './asset-activity';
 
 const HELD_AMOUNT_LABELS = { client: 'Locked by you', provider: 'Protected for you' };
 
@@ -26,31 +38,31 @@ export function AssetScreen({
   const { formatAmount } = useFormat();
   const maskAmount = useBalanceMask();
   const estimateFiat = useFiatEstimate();
-  const offlineReason = useOfflineReason();
+  const isOnline = useIsOnline();
   const heldAmounts = useAgreementOverviewQuery().data?.heldAmounts ?? [];
   const { id: assetId, code, name, issuer } = holding.asset;
   const fiatText = estimateFiat({ assetId, amount: toStroops(holding.balance) });
   const formatValue = (amount: string): string => `${maskAmount(formatAmount(amount))} ${code}`;
 
   const footer = (
-    <>
+    <ButtonRow>
       <Button
-        label={`${isSendOffered ? 'Send' : 'Move out'} ${code}`}
-        icon="arrow-up"
-        disabledReason={holding.isAuthorized ? offlineReason : 'A frozen balance can’t be sent.'}
-        onPress={() => startSend({ assetId, isMoveOut: !isSendOffered })}
-      />
-      <Button
-        label={`Receive ${code}`}
+        label="Receive"
         icon="arrow-down"
         variant="secondary"
         onPress={() => router.navigate('/receive')}
       />
-    </>
+      <Button
+        label={isSendOffered ? 'Send' : 'Move out'}
+        icon="arrow-up"
+        isDisabled={!isOnline}
+        onPress={() => startSend({ assetId, isMoveOut: !isSendOffered })}
+      />
+    </ButtonRow>
   );
 
   return (
-    <Screen headerCenter={name} footer={footer}>
+    <Screen headerCenter={name} footer={holding.isAuthorized && footer}>
       <ConnectionBanner />
       <View style={styles.balance}>
         <AssetIcon code={code} isMuted={!holding.isAuthorized} />
@@ -64,7 +76,9 @@ export function AssetScreen({
       )}
       <RowGroup>
         <KeyValueRow label="Available" value={formatValue(holding.available)} />
-        <KeyValueRow label="Reserved" value={formatValue(holding.reserved)} />
+        {toStroops(holding.reserved) > 0n && (
+          <KeyValueRow label="Reserved" value={formatValue(holding.reserved)} />
+        )}
         {heldAmounts
           .filter((held) => held.assetId === assetId)
           .map(({ role, amount }) => (
@@ -86,6 +100,7 @@ export function AssetScreen({
           ? `The issuer, not Tramo, stands behind ${code} and may be able to freeze it.`
           : `The network reserves ${formatAmount(MIN_STARTING_BALANCE, code)} for your wallet and ${formatAmount(BASE_RESERVE, code)} for each asset that you add.`}
       </Text>
+      <AssetActivity assetId={assetId} />
     </Screen>
   );
 }

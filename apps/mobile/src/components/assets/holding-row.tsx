@@ -6,6 +6,7 @@ import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useFormat } from '../../hooks/use-format';
 import type { Holding } from '../../utils/holdings';
+import { truncateAmount } from '../../utils/truncate-amount';
 import { AssetIcon, ListRow } from '../ui';
 
 export function HoldingRow({ holding }: { holding: Holding }): ReactNode {
@@ -14,12 +15,12 @@ export function HoldingRow({ holding }: { holding: Holding }): ReactNode {
   const estimateFiat = useFiatEstimate();
   const { assetId, asset, balance, reserved, available, isAuthorized } = holding;
   const fiatText = estimateFiat({ assetId, amount: toStroops(balance) });
+  const formatValue = (amount: string): string => maskAmount(formatAmount(truncateAmount(amount)));
 
   function getSubtitle(): string {
     if (!isAuthorized) return `${asset.code} · frozen by its issuer`;
     if (toStroops(reserved) === 0n) return asset.code;
-    const formatPart = (amount: string): string => `${maskAmount(formatAmount(amount))} ${asset.code}`;
-    return `${formatPart(available)} available\n${formatPart(reserved)} reserved`;
+    return `${formatValue(available)} ${asset.code} available\n${formatValue(reserved)} ${asset.code} reserved`;
   }
 
   return (
@@ -27,7 +28,7 @@ export function HoldingRow({ holding }: { holding: Holding }): ReactNode {
       leading={<AssetIcon code={asset.code} isMuted={!isAuthorized} />}
       title={asset.name}
       subtitle={getSubtitle()}
-      value={maskAmount(formatAmount(balance))}
+      value={formatValue(balance)}
       valueCaption={fiatText && maskAmount(fiatText)}
       onPress={() => router.navigate({ pathname: '/asset/[id]', params: { id: assetId } })}
     />

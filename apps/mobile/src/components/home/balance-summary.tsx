@@ -9,6 +9,7 @@ import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useFormat } from '../../hooks/use-format';
 import { useSettingsStore } from '../../stores/settings-store';
 import type { Holding } from '../../utils/holdings';
+import { truncateAmount } from '../../utils/truncate-amount';
 import { Amount, Icon, Text, Touchable } from '../ui';
 
 interface BalanceSummaryProps {
@@ -38,13 +39,13 @@ export function BalanceSummary({ holdings, heldAmounts }: BalanceSummaryProps): 
   const estimateFiat = useFiatEstimate();
   const hideBalances = useSettingsStore((settings) => settings.hideBalances);
 
-  const amounts = holdings
-    .map(({ assetId, balance }) => ({ assetId, amount: toStroops(balance) }))
-    .filter(({ amount }) => amount > 0n);
-  const fiatText = estimateFiat(...amounts);
+  const fundedHoldings = holdings.filter(({ balance }) => toStroops(balance) > 0n);
+  const fiatText = estimateFiat(
+    ...fundedHoldings.map(({ assetId, balance }) => ({ assetId, amount: toStroops(balance) })),
+  );
   // A total that leaves out an asset would mislead, so without every rate the first balance is shown.
-  const shownAmount = fiatText === null ? amounts[0] : undefined;
-  const code = shownAmount && getAssetCode(shownAmount.assetId);
+  const shownHolding = fiatText === null ? fundedHoldings[0] : undefined;
+  const code = shownHolding?.asset.code;
 
   return (
     <View>
@@ -60,7 +61,7 @@ export function BalanceSummary({ holdings, heldAmounts }: BalanceSummaryProps): 
         <Icon name={hideBalances ? 'eye-off-outline' : 'eye-outline'} size="small" color="secondary" />
       </Touchable>
       <Amount
-        text={maskAmount(fiatText ?? formatAmount(shownAmount?.amount ?? 0n))}
+        text={maskAmount(fiatText ?? formatAmount(truncateAmount(shownHolding?.balance ?? '0')))}
         unit={code}
         isFractionMuted
       />

@@ -29,5 +29,5 @@ export function HomeActions({ availability }: { availability: MarketAvailability
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', paddingTop: SPACING.xs },
+  actions: { flexDirection: 'row', paddingVertical: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { FEATURE_NAMES, getCountryName, listPartners, type PartnerFeature } from '@tramo/domain';
+import { FEATURE_NAMES, listPartners, type PartnerFeature } from '@tramo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -33,10 +33,7 @@ export function PartnerDirectory({ feature, availability }: PartnerDirectoryProp
     (first, second) => Number(second.hasLiquidity) - Number(first.hasLiquidity),
   );
   return (
-    <Screen
-      title={FEATURE_NAMES[feature]}
-      subtitle={`Provided in ${getCountryName(market.country)} by these partners, not by Tramo.`}
-    >
+    <Screen title={FEATURE_NAMES[feature]} subtitle="Provided by these partners, not by Tramo.">
       <ConnectionBanner />
       {partners.map((partner) => (
         <PartnerCard key={partner.id} partner={partner} />

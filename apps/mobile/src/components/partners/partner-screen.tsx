@@ -62,7 +62,7 @@ export function PartnerScreen({ partner, terms, onSelectAsset }: PartnerScreenPr
   return (
     <Screen
       title={partner.name}
-      subtitle={partner.methods.join(' · ')}
+      subtitle={partner.description || partner.methods.join(' · ')}
       footer={
         amount === null ? (
           <Button label="See the fees" onPress={showFees} />

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/use-format';
 import { getServices } from '../../services/registry';
 import { listOfferedHoldings, type WalletData } from '../../utils/holdings';
 import { ActivationNotice } from '../assets/activation-notice';
-import { Address, Button, Chip, ChipRow, CopyButton, QrCard, Screen } from '../ui';
+import { Address, Button, ButtonRow, Chip, ChipRow, CopyButton, QrCard, Screen } from '../ui';
 import { ReceivableAssets } from './receivable-assets';
 import { RequestSheet, type PaymentRequest } from './request-sheet';
 import { ShareSheet } from './share-sheet';
@@ -37,21 +37,24 @@ export function ReceiveScreen({ address, wallet }: ReceiveScreenProps): ReactNod
   const [openSheet, setOpenSheet] = useState<'request' | 'share' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const qrText = request ? encodeRequest(address, request) : address;
-  const subject = request ? 'request' : 'address';
   const assets = wallet ? listRequestableAssets(wallet) : [];
+  const codes = request?.asset.code ?? assets.map((asset) => asset.code).join(', ');
 
   return (
     <Screen
       headerCenter="Receive"
       footer={
-        <Button label={`Share ${subject}`} icon="share-outline" onPress={() => setOpenSheet('share')} />
+        <ButtonRow>
+          <CopyButton variant="button" value={qrText} label="Copy" />
+          <Button label="Share" icon="share-outline" onPress={() => setOpenSheet('share')} />
+        </ButtonRow>
       }
     >
       <QrCard
         value={qrText}
-        label={`QR code of your ${subject}`}
+        label={`QR code of your ${request ? 'request' : 'address'}`}
         title={request ? `Requesting ${formatAmount(request.amount, request.asset.code)}` : 'Your address'}
-        caption="Only on the Stellar network"
+        caption={codes ? `For ${codes} on the Stellar network only` : 'On the Stellar network only'}
         qrRef={(svg) => (qrRef.current = svg)}
       >
         <View style={styles.address}>
@@ -59,7 +62,6 @@ export function ReceiveScreen({ address, wallet }: ReceiveScreenProps): ReactNod
         </View>
       </QrCard>
       <ChipRow style={styles.chips}>
-        <CopyButton variant="chip" value={qrText} label={`Copy ${subject}`} text="Copy" />
         {request && <Chip icon="close" label="Remove amount" onPress={() => setRequest(null)} />}
         {!request && assets.length > 0 && (
           <Chip icon="add" label="Request an amount" onPress={() => setOpenSheet('request')} />

@@ -73,8 +73,8 @@ export function AmountScreen({ recipient, holding, holdings }: AmountScreenProps
         rejectionCount={rejectionCount}
       />
       {isMoveOut ? (
-        <Notice tone="accent" title="Your whole balance, with no operator fee">
-          Sending {code} isn’t offered to you, so it leaves in one payment.
+        <Notice tone="accent" title="No operator fee">
+          Sending {code} isn’t offered to you, so your whole balance leaves in one payment.
         </Notice>
       ) : (
         <>

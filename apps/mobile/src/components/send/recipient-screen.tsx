@@ -2,14 +2,15 @@ import { getAssetCode } from '@tramo/domain';
 import { getStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../../constants/theme';
 import { useRecipientForm } from '../../hooks/use-recipient-form';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { applyDestination, useSendDraftStore } from '../../stores/send-draft-store';
 import type { WalletData } from '../../utils/holdings';
 import { ConnectionBanner } from '../connection/connection-banner';
-import { Button, Chip, ChipRow, Screen, StepIndicator, TextField } from '../ui';
+import { Button, Chip, ChipRow, Screen, TextField } from '../ui';
 import { MemoField } from './memo-field';
 import { RecentRecipients } from './recent-recipients';
 import { SimilarAddressSheet } from './similar-address-sheet';
@@ -26,7 +27,7 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
   return (
     <Screen
       title={isMoveOut && assetId ? `Where should your ${getAssetCode(assetId)} go?` : 'Who are you paying?'}
-      headerCenter={<StepIndicator step={1} stepCount={3} />}
+      headerCenter={isMoveOut ? 'Move out' : 'Send'}
       footer={
         <Button
           label="Continue"
@@ -52,6 +53,7 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
+          style={styles.address}
         />
         <ChipRow>
           <Chip icon="clipboard-outline" label="Paste" onPress={pasteAddress} />
@@ -80,3 +82,7 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { minHeight: SIZES.addressField },
+});

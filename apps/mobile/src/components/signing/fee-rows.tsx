@@ -3,11 +3,14 @@ import type { FeeQuote } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../hooks/use-format';
-import { KeyValueRow, RowGroup } from '../ui';
+import { KeyValueRow, RowGroup, Text } from '../ui';
 
-interface FeeRowsProps {
+interface QuoteProps {
   assetId: string;
   quote: FeeQuote;
+}
+
+interface FeeRowsProps extends QuoteProps {
   /** False for an action that takes nothing from the wallet except the network fee. */
   isPayment: boolean;
 }
@@ -41,5 +44,17 @@ export function FeeRows({ assetId, quote, isPayment }: FeeRowsProps): ReactNode 
         <KeyValueRow isEmphasized label="Total fees" value={networkFee ?? 'Free'} />
       )}
     </RowGroup>
+  );
+}
+
+/** Repeats the total beside the slider, because a long review scrolls `FeeRows` out of view. */
+export function TotalCaption({ assetId, quote }: QuoteProps): ReactNode {
+  const { formatAmount } = useFormat();
+  const hasSeparateFee = assetId !== NATIVE_ASSET_ID && toStroops(quote.networkFee) > 0n;
+  return (
+    <Text variant="captionStrong" align="center">
+      You pay {formatAmount(quote.total, getAssetCode(assetId))}{' '}
+      {hasSeparateFee ? '+ network fee' : 'in total'}
+    </Text>
   );
 }

@@ -17,11 +17,16 @@ const VERIFICATION_TEXTS = {
   },
 };
 
+function splitFirstSentence(text: string): { title: string; message: string } {
+  const [title = '', ...otherSentences] = `${text} Nothing was signed.`.split('. ');
+  return { title, message: otherSentences.join('. ') };
+}
+
 export function ReviewErrorNotice({ error }: { error: Error }): ReactNode {
   const { title, message } =
     error instanceof VerificationError
       ? VERIFICATION_TEXTS[error.code]
-      : { title: 'This can’t be signed yet', message: getErrorMessage(error) };
+      : splitFirstSentence(getErrorMessage(error));
   return (
     <Notice tone="danger" title={title}>
       {message}

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/use-format';
 import { getRequestAssetId, type SigningRequest } from '../../services/signing/signing-request';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { Button, FadeIn, Notice, Screen, SlideToConfirm, Text } from '../ui';
-import { FeeRows } from './fee-rows';
+import { FeeRows, TotalCaption } from './fee-rows';
 import { FeeRowsSkeleton } from './fee-rows-skeleton';
 import { ReviewDetails } from './review-details';
 import { ReviewHeading } from './review-heading';
@@ -16,6 +16,9 @@ export function ReviewScreen({ request }: { request: SigningRequest }): ReactNod
   const { unlockReason, footnote } = describeRequest(request, useFormat());
   const { verified, error, phase, disabledReason, refreshQuote, confirmRequest } = useReview(request);
 
+  const assetId = getRequestAssetId(request);
+  const isPayment = request.type === 'send' || request.type === 'fund';
+
   const footer = error ? (
     <>
       <ReviewErrorNotice error={error} />
@@ -24,6 +27,7 @@ export function ReviewScreen({ request }: { request: SigningRequest }): ReactNod
   ) : (
     <>
       <ReviewPhaseNotice phase={phase} />
+      {isPayment && verified && !disabledReason && <TotalCaption assetId={assetId} quote={verified.quote} />}
       <SlideToConfirm
         label="Slide to sign"
         isDisabled={!verified}
@@ -41,11 +45,7 @@ export function ReviewScreen({ request }: { request: SigningRequest }): ReactNod
       <ReviewDetails request={request} />
       {verified && (
         <FadeIn>
-          <FeeRows
-            assetId={getRequestAssetId(request)}
-            quote={verified.quote}
-            isPayment={request.type === 'send' || request.type === 'fund'}
-          />
+          <FeeRows assetId={assetId} quote={verified.quote} isPayment={isPayment} />
         </FadeIn>
       )}
       {!verified && !error && <FeeRowsSkeleton />}

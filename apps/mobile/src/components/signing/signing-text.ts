@@ -8,7 +8,7 @@ import {
   type SettlementRequest,
   type SigningRequest,
 } from '../../services/signing/signing-request';
-import type { Submission } from '../../stores/submission-store';
+import { isOutcomeUnknown, type Submission } from '../../stores/submission-store';
 import type { Formatter } from '../../utils/formatter';
 import { formatCount } from '../../utils/text';
 import type { IconName } from '../ui';
@@ -30,7 +30,7 @@ function describeSend({ destination, isMoveOut }: SendIntent, amount: string): S
     icon: 'arrow-up',
     action: isMoveOut ? 'Move out' : 'Send',
     unlockReason: `Send ${amount}`,
-    footnote: 'A payment can’t be undone. Check the address before you sign.',
+    footnote: 'Check the address. A payment is final.',
     pendingTitle: `Sending ${amount}`,
     successTitle: `${amount} sent`,
     successMessage: `It has arrived at ${shortenAddress(destination)}.`,
@@ -56,7 +56,7 @@ function describeRelease({ type, milestone }: SettlementRequest, amount: string)
     icon: 'lock-open',
     action: type === 'approve' ? 'Approve and release' : 'Release the payment',
     unlockReason: `Release ${amount}`,
-    footnote: 'The money comes from the protected funds. A release is final.',
+    footnote: 'Paid from the protected funds. This is final.',
     pendingTitle: `Releasing ${amount}`,
     successTitle: `${amount} released`,
     successMessage: `“${milestone.title}” is paid in full.`,
@@ -70,7 +70,7 @@ function describeRefund({ type }: SettlementRequest, amount: string): SigningTex
     icon: 'return-down-back',
     action: isReclaim ? 'Take back' : 'Refund to the client',
     unlockReason: `Refund ${amount}`,
-    footnote: 'The money comes from the protected funds. A refund is final.',
+    footnote: 'Paid from the protected funds. This is final.',
     pendingTitle: `Refunding ${amount}`,
     successTitle: `${amount} refunded`,
     successMessage: `The money is back in ${isReclaim ? 'your' : 'the client’s'} wallet.`,
@@ -154,7 +154,9 @@ export function describeRequest(request: SigningRequest, format: Formatter): Sig
   }
 }
 
-export function getSubmissionTitle({ request, status }: Submission, format: Formatter): string {
+export function getSubmissionTitle(submission: Submission, format: Formatter): string {
+  if (isOutcomeUnknown(submission)) return 'We couldn’t confirm this';
+  const { request, status } = submission;
   const text = describeRequest(request, format);
   if (status === 'confirmed') return text.successTitle;
   return status === 'failed' ? text.failureTitle : text.pendingTitle;

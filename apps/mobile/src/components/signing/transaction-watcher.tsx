@@ -14,10 +14,12 @@ function SubmissionPoller({ submission }: { submission: Submission }): ReactNode
   const format = useFormat();
 
   async function pollSubmission(): Promise<Submission['status']> {
-    const { status } = await syncSubmission(submission);
+    const { status, failure } = await syncSubmission(submission);
     if (status !== 'pending') {
       playHaptic(status === 'confirmed' ? 'success' : 'error');
-      AccessibilityInfo.announceForAccessibility(getSubmissionTitle({ ...submission, status }, format));
+      AccessibilityInfo.announceForAccessibility(
+        getSubmissionTitle({ ...submission, status, failure }, format),
+      );
     }
     return status;
   }

@@ -39,8 +39,9 @@ function buildApiCall(request: SigningRequest): {
 export async function prepareTransaction(
   request: SigningRequest,
   signer: string,
+  signal: AbortSignal,
 ): Promise<VerifiedTransaction> {
   const { path, body } = buildApiCall(request);
-  const response = await api.post<PreparedTransaction>(path, body);
+  const response = await api.post<PreparedTransaction>(path, body, { signal });
   return verifyTransaction(request, response.data, { network: getNetworkSettings(), signer });
 }

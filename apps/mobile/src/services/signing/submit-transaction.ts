@@ -54,7 +54,7 @@ export async function signRequest(
     envelopeXdr: signTransaction(verified.transaction, keypair),
     signedAt: getNetworkTime().toISOString(),
     status: 'signed',
-    failureMessage: null,
+    failure: null,
     isResultSeen: false,
   });
 }
@@ -79,19 +79,27 @@ async function postEnvelope({ hash, envelopeXdr }: Submission): Promise<Transact
   }
 }
 
+async function fetchStatus(hash: string): Promise<TransactionStatus> {
+  try {
+    return (await api.get<TransactionStatus>(`/tx/${hash}`)).data;
+  } catch (error) {
+    // A server restored from a backup has lost the transaction. Polling forever would block all signing.
+    if (!(error instanceof ApiError && error.code === 'transaction_not_found')) throw error;
+    const message = 'We lost track of this transaction. Check your balance before you try again.';
+    return { hash, status: 'failed', failure: { code: 'outcome_unknown', message } };
+  }
+}
+
 /**
  * Posts the envelope until the server acknowledges it, and reads its status from then on.
  * A rejection leaves the submission in flight: the transaction may have reached the network.
  */
 export async function syncSubmission(submission: Submission): Promise<TransactionStatus> {
   const { hash, request, signedAt } = submission;
-  const result =
-    submission.status === 'signed'
-      ? await postEnvelope(submission)
-      : (await api.get<TransactionStatus>(`/tx/${hash}`)).data;
+  const result = submission.status === 'signed' ? await postEnvelope(submission) : await fetchStatus(hash);
   if (result.status === submission.status) return result;
 
-  updateSubmission(hash, { status: result.status, failureMessage: result.failure?.message ?? null });
+  updateSubmission(hash, { status: result.status, failure: result.failure });
   if (result.status === 'confirmed' && request.type === 'send') {
     addRecentRecipient({ address: request.destination, memo: request.memo, paidAt: signedAt });
   }
