@@ -4,16 +4,11 @@ import {
   createSamplePdf,
   getMilestone,
 } from '@tramo/dev-stack';
-import {
-  attachFiles,
-  completeSigning,
-  getStatusPill,
-  linkToMilestone,
-  pauseUploads,
-} from '../support/agreements.ts';
+import { attachFiles, getStatusPill, linkToMilestone, pauseUploads } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { getButton, getText, pressButton } from '../support/phone.ts';
+import { completeSigning } from '../support/wallet.ts';
 
 test('acceptance check 9: Open dispute is unavailable once the review period has passed', async ({
   stack,

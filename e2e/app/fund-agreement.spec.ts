@@ -1,7 +1,8 @@
 import { createAcceptedAgreement, createFundedAgreement, USDC } from '@tramo/dev-stack';
-import { completeSigning, getProtectedBadge, getStatusPill, linkToAgreement } from '../support/agreements.ts';
+import { getProtectedBadge, getStatusPill, linkToAgreement } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getButton, getPhoneLog, getText, pressButton, signTransaction } from '../support/phone.ts';
+import { completeSigning } from '../support/wallet.ts';
 
 test.afterEach(({ stack }) => stack.network.resumeLedgers());
 

@@ -12,16 +12,14 @@ import { addGracePeriod, getAssetCode, toEpochMs, toStroops } from '@tramo/domai
 import { deriveSeed } from '@tramo/stellar';
 import { buildCallOperation } from '../api/support/escrow-operations.ts';
 import { SdkClient } from '../api/support/sdk-client.ts';
-import {
-  completeSigning,
-  getStatusPill,
-  linkToAgreement,
-  linkToMilestone,
-  trackBalance,
-} from '../support/agreements.ts';
+import { getStatusPill, linkToAgreement, linkToMilestone, trackBalance } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { getButton, getPhoneLog, getText, pressButton } from '../support/phone.ts';
+import { completeSigning } from '../support/wallet.ts';
+
+/** The server's backoff between payout attempts grows to 60 seconds. */
+const PAYOUT_RETRY_TIMEOUT_MS = 90_000;
 
 function createSdkKeypair(user: ApiUser) {
   return Keypair.fromRawEd25519Seed(deriveSeed(user.mnemonic));
@@ -66,6 +64,23 @@ test('acceptance check 8: a delivery is released automatically after its review 
   stack.network.advanceTime(24 * 60 * 60);
 
   await expect(getButton(page, /^Part 1/)).toContainText('Released');
+  expect(getProviderGain()).toBe(toStroops('10'));
+});
+
+test('the provider claims a due payment that the server has not released', async ({ stack, openPhone }) => {
+  const { provider, agreement } = await createDeliveredAgreement(stack);
+  const milestone = getMilestone(agreement);
+  const getProviderGain = trackBalance(stack, provider);
+  await stack.database.query(
+    `INSERT INTO payout_retries (milestone_id, attempt_count, next_attempt_at) VALUES ($1, 1, now() + interval '1 day')`,
+    [milestone.id],
+  );
+  stack.network.advanceTimeTo(milestone.reviewEndsAt!);
+  const page = await openPhone(linkToMilestone(provider, agreement));
+
+  await pressButton(page, 'Claim 10 XLM');
+  await completeSigning(page, '10 XLM released');
+
   expect(getProviderGain()).toBe(toStroops('10'));
 });
 
@@ -160,9 +175,8 @@ test('a payout to a removed trustline is explained to both parties and paid once
 
   await pressButton(providerPage, 'Add USDC');
   await completeSigning(providerPage, 'USDC added');
-  stack.network.advanceTime(60 * 60);
 
-  await expect(getStatusPill(providerPage)).toHaveText('Released');
+  await expect(getStatusPill(providerPage)).toHaveText('Released', { timeout: PAYOUT_RETRY_TIMEOUT_MS });
   expect(stack.network.getBalance(provider.publicKey, USDC)).toBe(toStroops('10'));
 });
 

@@ -38,3 +38,15 @@ export async function captureScrolledScene(page: Page, name: string, expectedTex
     .evaluate((element) => element.scrollIntoView());
   await captureScreen(page, `agreements/${name}`);
 }
+
+/** Approximates the 200% system text size, which react-native-web ignores, for the text now on screen. */
+export async function enlargeText(page: Page) {
+  await page
+    .locator('[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, a *)')
+    .evaluateAll((elements) => {
+      for (const element of elements as HTMLElement[]) {
+        const isHeading = parseFloat(getComputedStyle(element).fontSize) >= 21;
+        element.style.zoom = isHeading ? '1.35' : '2';
+      }
+    });
+}

@@ -18,8 +18,14 @@ import {
 import { captureScreen } from '../support/capture.ts';
 import { test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
-import { pressButton } from '../support/phone.ts';
-import { CAFE_TERMS, captureScene, captureScrolledScene, createParties } from './agreement-scenes.ts';
+import { getText, pressButton } from '../support/phone.ts';
+import {
+  CAFE_TERMS,
+  captureScene,
+  captureScrolledScene,
+  createParties,
+  enlargeText,
+} from './agreement-scenes.ts';
 
 test('list', async ({ stack, openPhone }) => {
   const parties = await createParties(stack);
@@ -195,4 +201,24 @@ test('extreme data', async ({ stack, openPhone }) => {
   await pressButton(page, 'Edit the copy');
   await pressButton(page, 'Continue');
   await captureScene(page, 'extreme-form', 'Split it into milestones');
+});
+
+test('large text', async ({ stack, openPhone }) => {
+  const { client } = await createDeliveredAgreement(stack, {
+    ...(await createParties(stack)),
+    ...CAFE_TERMS,
+  });
+  const page = await openPhone({ user: client, path: '/agreements' });
+  const scenes = [
+    { name: 'list', expectedText: 'Review within', nextButton: /^Café/ },
+    { name: 'detail', expectedText: 'Held in the contract', nextButton: 'Review delivery' },
+    { name: 'milestone', expectedText: 'Agreed', nextButton: 'Open dispute' },
+    { name: 'dispute', expectedText: 'Evidence', nextButton: 'Back' },
+  ];
+  for (const { name, expectedText, nextButton } of scenes) {
+    await getText(page, expectedText).waitFor();
+    await enlargeText(page);
+    await captureScene(page, `large-text-${name}`, expectedText);
+    await pressButton(page, nextButton);
+  }
 });

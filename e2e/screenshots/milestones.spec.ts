@@ -100,7 +100,6 @@ test('blocked payout and release', async ({ stack, openPhone }) => {
   stack.network.advanceTimeTo(getMilestone(delivered, index).reviewEndsAt!);
   await captureBothRoles('payout-blocked', 'The payment is on hold');
   stack.network.setAuthorized(provider.publicKey, USDC, true);
-  stack.network.advanceTime(60 * 60);
   await captureBothRoles('released', '500 USDC released');
 });
 

@@ -1,10 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { XLM, type ApiUser, type TestStack } from '@tramo/dev-stack';
 import { addDays } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import type { PhoneOptions } from './fixtures.ts';
 import { getField } from './onboarding.ts';
-import { getButton, getHeading, pickDate, pickFiles, pressButton, signTransaction } from './phone.ts';
+import { getButton, pickDate, pickFiles, pressButton } from './phone.ts';
 
 export function linkToAgreement(user: ApiUser, agreement: Agreement): PhoneOptions {
   return { user, path: `/agreement/${agreement.id}` };
@@ -66,13 +66,6 @@ export async function pauseUploads(page: Page) {
   const resumption = new Promise<void>((resolve) => (resumeUploads = resolve));
   await page.route(UPLOAD_URL_PATTERN, (route) => resumption.then(() => route.continue()));
   return resumeUploads;
-}
-
-/** Signs the open review, waits for `resultHeading` and returns to the agreement. */
-export async function completeSigning(page: Page, resultHeading: string) {
-  await signTransaction(page);
-  await expect(getHeading(page, resultHeading)).toBeVisible();
-  await pressButton(page, 'Done');
 }
 
 /** Returns a function that gives the change in `user`'s balance since this call, in stroops. */

@@ -5,15 +5,15 @@ import type { TextContext } from './text-context';
 
 export const NEXT_STEP_ICONS: Record<NextStepKind, { icon: IconName; tone: Tone }> = {
   accept: { icon: 'link-outline', tone: 'accent' },
-  fund: { icon: 'lock-open-outline', tone: 'warning' },
-  confirmFunding: { icon: 'time-outline', tone: 'warning' },
+  fund: { icon: 'wallet-outline', tone: 'accent' },
+  confirmFunding: { icon: 'time-outline', tone: 'accent' },
   deliver: { icon: 'cube-outline', tone: 'accent' },
   deliverLate: { icon: 'alarm-outline', tone: 'warning' },
   reclaim: { icon: 'arrow-undo-outline', tone: 'warning' },
   review: { icon: 'hourglass-outline', tone: 'accent' },
   reviewLate: { icon: 'alarm-outline', tone: 'warning' },
   release: { icon: 'lock-open-outline', tone: 'accent' },
-  decide: { icon: 'scale-outline', tone: 'danger' },
+  decide: { icon: 'flag-outline', tone: 'danger' },
 };
 
 interface NextStepText {

@@ -33,7 +33,7 @@ export function listReleaseRules({
         : `It stays locked. ${gracePeriod} after the review period ends, an administrator can release or refund it.`,
     },
     {
-      icon: 'scale-outline',
+      icon: 'flag-outline',
       title: 'If you disagree',
       subtitle: `Either of you can open a dispute within ${reviewPeriod} of a delivery. The money stays locked until an administrator decides or one of you gives way.`,
     },

@@ -9,8 +9,8 @@ import { useStartSigning } from './use-start-signing';
 interface MilestoneActions {
   /** Opens the form of `action`, or Review & sign if it has no form. */
   startAction: (action: PartyAction) => void;
-  /** Why no action can start right now, or null. */
-  blockedReason: string | null;
+  /** Returns why `action` cannot start right now, or null. */
+  getBlockedReason: (action: PartyAction) => string | null;
 }
 
 export function useMilestoneActions(agreement: Agreement, milestone: Milestone): MilestoneActions {
@@ -20,13 +20,20 @@ export function useMilestoneActions(agreement: Agreement, milestone: Milestone):
   const route = getMilestoneRoute(agreement.id, milestone.index);
 
   function startAction(action: PartyAction): void {
-    if (action === 'recordDelivery') router.push(`${route}/delivery`);
-    else if (action === 'openDispute') router.push(`${route}/dispute`);
-    else if (action === 'addStatement') router.push(`${route}/statement`);
+    if (action === 'recordDelivery') router.navigate(`${route}/delivery`);
+    else if (action === 'openDispute') router.navigate(`${route}/dispute`);
+    else if (action === 'addStatement') router.navigate(`${route}/statement`);
     else startSigning({ type: action, agreement, milestone });
   }
 
-  const pendingReason = milestone.pendingAction ? 'Available once the network confirms the last step.' : null;
-  const inactiveReason = account?.isActive === false ? 'Activate your wallet first.' : null;
-  return { startAction, blockedReason: offlineReason ?? pendingReason ?? inactiveReason };
+  function getBlockedReason(action: PartyAction): string | null {
+    if (offlineReason || action === 'addStatement') return offlineReason;
+    if (account?.isActive === false) return 'Activate your wallet first.';
+    // A pending transaction can still fail, so it must not cost a party the deadline of a dispute.
+    const mustWait =
+      action === 'openDispute' ? milestone.pendingAction === action : milestone.pendingAction !== null;
+    return mustWait ? 'Available once the network confirms the last step.' : null;
+  }
+
+  return { startAction, getBlockedReason };
 }

@@ -9,6 +9,9 @@ import {
 } from '@tramo/domain';
 
 const MINUTE_MS = 60_000;
+/** From this many days on, a duration omits its hours. */
+const MIN_WHOLE_DAY_COUNT = 7;
+const NO_BREAK_SPACE = '\u00a0';
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
@@ -63,6 +66,7 @@ function formatDuration(durationMs: number): string {
   const days = Math.floor(durationMs / DAY_MS);
   const hours = Math.floor((durationMs % DAY_MS) / HOUR_MS);
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  if (days >= MIN_WHOLE_DAY_COUNT) return `${days} days`;
   if (days > 0) return hours > 0 ? `${days} d ${hours} h` : `${days} d`;
   if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
   return minutes > 0 ? `${minutes} min` : `${Math.max(0, Math.floor(durationMs / 1000))} s`;
@@ -90,7 +94,8 @@ function createTimeFormatter(locale: string): TimeFormatter {
   const formatMonthAndDay = createDateFormat(locale, monthAndDay);
   const formatWeekday = createDateFormat(locale, { ...monthAndDay, weekday: 'long' });
   const formatDate = createDateFormat(locale, { ...monthAndDay, year: 'numeric' });
-  const formatTime = createDateFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const formatClock = createDateFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const formatTime = (time: Instant): string => formatClock(time).replace(/\s/g, NO_BREAK_SPACE);
   const formatShortDate = (time: Instant, now = time): string =>
     isSameYear(time, now) ? formatMonthAndDay(time) : formatDate(time);
   return {

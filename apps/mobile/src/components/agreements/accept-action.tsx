@@ -36,7 +36,7 @@ export function AcceptAction({ agreement }: { agreement: Agreement }): ReactNode
         tone="danger"
         icon="globe-outline"
         title="You can’t accept this agreement"
-        action={{ label: 'See what is offered', onPress: () => router.push('/availability') }}
+        action={{ label: 'See what is offered', onPress: () => router.navigate('/availability') }}
       >
         {unavailableReason} Ask the sender for terms that you can use.
       </Notice>

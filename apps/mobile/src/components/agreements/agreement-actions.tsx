@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getMilestoneRoute } from '../../agreements/routes';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
+import { usePayoutSetup } from '../../hooks/use-payout-setup';
 import { useStartSigning } from '../../hooks/use-start-signing';
 import { useTextContext } from '../../hooks/use-text-context';
 import { useUnavailableReason } from '../../hooks/use-unavailable-reason';
@@ -31,6 +32,8 @@ function FundButton({ agreement }: { agreement: Agreement }): ReactNode {
 /** The footer of an agreement: the one thing that the viewer does next. */
 export function AgreementActions({ agreement }: { agreement: Agreement }): ReactNode {
   const { now, role } = useTextContext(agreement);
+  const offlineReason = useOfflineReason();
+  const setupAction = usePayoutSetup(agreement)?.action;
   const actions = getAgreementActions(agreement, agreement.viewerRole, now);
   const step = getNextStep(agreement, agreement.viewerRole, now);
 
@@ -38,6 +41,7 @@ export function AgreementActions({ agreement }: { agreement: Agreement }): React
   if (actions.includes('fund')) return <FundButton agreement={agreement} />;
   if (!step) return <DuplicateButton agreement={agreement} variant="button" />;
   if (actions.includes('cancel')) return <DraftActions agreement={agreement} />;
+  if (setupAction) return <Button {...setupAction} icon="flash" disabledReason={offlineReason} />;
 
   const milestone = agreement.milestones[step.milestoneIndex ?? 0];
   if (!milestone) return null;
@@ -52,7 +56,7 @@ export function AgreementActions({ agreement }: { agreement: Agreement }): React
         isViewerTurn && milestone.deliveredAt ? 'Review delivery' : `View milestone ${milestone.index + 1}`
       }
       variant={isViewerTurn ? 'primary' : 'secondary'}
-      onPress={() => router.push(getMilestoneRoute(agreement.id, milestone.index))}
+      onPress={() => router.navigate(getMilestoneRoute(agreement.id, milestone.index))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { getNextStep, shortenAddress } from '@tramo/domain';
+import { getNextStep, shortenAddress, type NextStep } from '@tramo/domain';
 import type { AgreementSummary } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeNextStep } from '../../agreements/next-step-text';
 import { getAgreementRoute } from '../../agreements/routes';
 import { getAgreementBadge } from '../../agreements/status-tones';
+import type { TextContext } from '../../agreements/text-context';
 import { SPACING } from '../../constants/theme';
 import { useTextContext } from '../../hooks/use-text-context';
 import { Card, RowContent, StatusPill, Text } from '../ui';
@@ -17,6 +18,12 @@ function describeCounterparty({ counterparty, viewerRole }: AgreementSummary): s
   return `${viewerRole === 'client' ? 'To' : 'From'} ${shortenAddress(counterparty.publicKey)}`;
 }
 
+function describeProgress(agreement: AgreementSummary, step: NextStep | null, context: TextContext): string {
+  if (!step) return `Created ${context.format.formatShortDate(agreement.createdAt, context.now)}`;
+  const isAwaitingDecision = agreement.status === 'Disputed' && step.actor !== context.role;
+  return describeNextStep(isAwaitingDecision ? { ...step, kind: 'decide' } : step, context).summary;
+}
+
 export function AgreementCard({ agreement }: { agreement: AgreementSummary }): ReactNode {
   const context = useTextContext(agreement);
   const { format, now, role, assetCode } = context;
@@ -25,7 +32,7 @@ export function AgreementCard({ agreement }: { agreement: AgreementSummary }): R
   const isViewerTurn = step?.actor === role;
 
   return (
-    <Card onPress={() => router.push(getAgreementRoute(agreement.id))}>
+    <Card onPress={() => router.navigate(getAgreementRoute(agreement.id))}>
       <RowContent
         leading={<PartyAvatar party={agreement.counterparty} tone={badge.tone} />}
         title={agreement.title}
@@ -40,9 +47,7 @@ export function AgreementCard({ agreement }: { agreement: AgreementSummary }): R
           variant={isViewerTurn ? 'captionStrong' : 'caption'}
           color={isViewerTurn ? 'text' : 'secondary'}
         >
-          {step
-            ? describeNextStep(step, context).summary
-            : `Created ${format.formatShortDate(agreement.createdAt, now)}`}
+          {describeProgress(agreement, step, context)}
         </Text>
       </View>
     </Card>

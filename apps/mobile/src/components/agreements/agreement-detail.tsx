@@ -12,7 +12,7 @@ import type { LoadedAgreement } from './agreement-loader';
 import { CounterpartySection } from './counterparty-section';
 import { DuplicateButton } from './duplicate-button';
 import { MilestoneList } from './milestone-list';
-import { NextStepCard } from './next-step-card';
+import { NextSteps } from './next-steps';
 import { PayoutSetupNotice } from './payout-setup-notice';
 import { ProtectionStatus } from './protection-status';
 import { TermsSection } from './terms-section';
@@ -21,10 +21,8 @@ import { Timeline } from './timeline';
 function describePayment(agreement: Agreement, totalText: string): string {
   const counterparty = getCounterparty(agreement);
   const isClient = getViewerSide(agreement) === 'client';
-  const payment = `${isClient ? 'You pay' : 'You get'} ${totalText}`;
-  return counterparty
-    ? `${payment} ${isClient ? 'to' : 'from'} ${shortenAddress(counterparty.publicKey)}`
-    : payment;
+  if (!counterparty) return `${isClient ? 'You pay' : 'You get'} ${totalText}`;
+  return `${isClient ? 'You pay' : 'From'} ${shortenAddress(counterparty.publicKey)} · ${totalText}`;
 }
 
 export function AgreementDetail({ agreement, updatedAt, onRefresh }: LoadedAgreement): ReactNode {
@@ -46,8 +44,8 @@ export function AgreementDetail({ agreement, updatedAt, onRefresh }: LoadedAgree
       <ConnectionBanner updatedAt={updatedAt} />
       <SubmissionNotice agreementId={agreement.id} />
       <ProtectionStatus agreement={agreement} />
-      <PayoutSetupNotice agreement={agreement} />
-      <NextStepCard agreement={agreement} />
+      <PayoutSetupNotice agreement={agreement} hasAction={false} />
+      <NextSteps agreement={agreement} />
       <SectionLabel>Milestones</SectionLabel>
       <MilestoneList agreement={agreement} />
       <CounterpartySection agreement={agreement} />

@@ -15,8 +15,8 @@ const EMPTY_STATES: Record<AgreementFilter, ComponentProps<typeof EmptyState>> =
   active: {
     title: 'No active agreements',
     message: 'Set the milestones, share a link, and lock the payment before work starts.',
-    action: { label: 'Start an agreement', onPress: () => router.push('/agreement/new') },
-    secondaryAction: { label: 'I have a link or code', onPress: () => router.push('/agreement/open') },
+    action: { label: 'Start an agreement', onPress: () => router.navigate('/agreement/new') },
+    secondaryAction: { label: 'I have a link or code', onPress: () => router.navigate('/agreement/open') },
   },
   awaiting: {
     icon: 'checkmark-done',

@@ -8,7 +8,7 @@ export function AgreementsUnavailable({ reason }: { reason: string }): ReactNode
       icon="globe-outline"
       title="You can’t start an agreement here"
       message={`${reason} Agreements that are already funded carry on as agreed.`}
-      action={{ label: 'See what is offered', onPress: () => router.push('/availability') }}
+      action={{ label: 'See what is offered', onPress: () => router.navigate('/availability') }}
     />
   );
 }

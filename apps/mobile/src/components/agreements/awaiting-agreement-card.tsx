@@ -14,7 +14,7 @@ export function AwaitingAgreementCard({ agreement }: { agreement: AgreementSumma
   if (!step) return null;
 
   return (
-    <Card onPress={() => router.push(getAgreementRoute(agreement.id))}>
+    <Card onPress={() => router.navigate(getAgreementRoute(agreement.id))}>
       <RowContent
         {...NEXT_STEP_ICONS[step.kind]}
         title={agreement.title}

@@ -17,7 +17,7 @@ export function DraftActions({ agreement }: { agreement: Agreement }): ReactNode
       <Button
         label="Share the terms"
         icon="share-outline"
-        onPress={() => router.push(`${getAgreementRoute(agreement.id)}/share`)}
+        onPress={() => router.navigate(`${getAgreementRoute(agreement.id)}/share`)}
       />
       <Button
         label="Cancel draft"

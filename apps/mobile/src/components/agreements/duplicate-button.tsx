@@ -25,7 +25,7 @@ export function DuplicateButton({ agreement, variant }: DuplicateButtonProps): R
   function duplicateAgreement(): void {
     setIsConfirming(false);
     updateAgreementDraft(copyToDraft(agreement, decimalSeparator, getNetworkTime()));
-    router.push('/agreement/new');
+    router.navigate('/agreement/new');
   }
 
   const control = {

@@ -37,7 +37,7 @@ export function MilestoneList({ agreement }: { agreement: Agreement }): ReactNod
       ...describeMilestone(milestone, getMilestoneNextStep(agreement, milestone, now), context),
       icon: SETTLED_ICONS[milestone.status],
       tone: MILESTONE_TONES[milestone.status],
-      onPress: () => router.push(getMilestoneRoute(agreement.id, milestone.index)),
+      onPress: () => router.navigate(getMilestoneRoute(agreement.id, milestone.index)),
     };
   }
 

@@ -1,29 +1,27 @@
-import { getAssetCode, isAgreementClosed } from '@tramo/domain';
+import { getAssetCode } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAccountQuery } from '../../hooks/use-account-query';
-import { useStartSigning } from '../../hooks/use-start-signing';
+import { usePayoutSetup } from '../../hooks/use-payout-setup';
 import { Notice } from '../ui';
 
-/** Tells a provider whose wallet cannot receive the agreement's asset how to fix that. */
-export function PayoutSetupNotice({ agreement }: { agreement: Agreement }): ReactNode {
-  const account = useAccountQuery().data;
-  const startSigning = useStartSigning();
-  const { assetId, status, viewerRole } = agreement;
-  const expectsPayout = viewerRole === 'provider' && status !== 'Draft' && !isAgreementClosed(status);
-  if (!expectsPayout || !account || account.balances.some((balance) => balance.assetId === assetId))
-    return null;
+interface PayoutSetupNoticeProps {
+  agreement: Agreement;
+  /** False on a screen whose footer has the signing action. */
+  hasAction: boolean;
+}
 
-  const assetCode = getAssetCode(assetId);
-  const isSponsored = account.sponsoredAssetIds.includes(assetId);
-  if (!account.isActive && !isSponsored) {
+export function PayoutSetupNotice({ agreement, hasAction }: PayoutSetupNoticeProps): ReactNode {
+  const setup = usePayoutSetup(agreement);
+  if (!setup) return null;
+
+  if (!setup.action) {
     return (
       <Notice
         tone="accent"
         icon="flash-outline"
         title="Your wallet isn’t active yet"
-        action={{ label: 'Show my address', onPress: () => router.push('/receive') }}
+        action={{ label: 'Show my address', onPress: () => router.navigate('/receive') }}
       >
         {agreement.escrow
           ? 'Receive some XLM to activate it. Then you can record deliveries and get paid.'
@@ -31,18 +29,15 @@ export function PayoutSetupNotice({ agreement }: { agreement: Agreement }): Reac
       </Notice>
     );
   }
-
-  const label = account.isActive ? `Add ${assetCode}` : 'Activate wallet';
-  const onPress = (): void => startSigning({ type: isSponsored ? 'activate' : 'addAsset', assetId });
   return (
     <Notice
       tone="accent"
       icon="flash-outline"
-      title="One step before you can be paid"
-      action={{ label, onPress }}
+      title="One step to get paid"
+      action={hasAction ? setup.action : undefined}
     >
-      Your wallet can’t receive {assetCode} yet. It takes one signature
-      {isSponsored ? ', and Tramo covers the cost' : ''}.
+      Your wallet can’t receive {getAssetCode(agreement.assetId)} yet. It takes one signature
+      {setup.isSponsored ? ', and Tramo covers the cost' : ''}.
     </Notice>
   );
 }

@@ -26,7 +26,7 @@ export function ProofSheet({
   return (
     <Sheet title="Proof of deposit" {...sheetProps}>
       <Text color="secondary">
-        A contract on the Stellar network holds this money, not Tramo. Anyone can check it there.
+        This money is held by a contract on the Stellar network, not by Tramo. Anyone can check it.
       </Text>
       <RowGroup>
         <KeyValueRow label="Contract balance" value={format.formatAmount(escrow.balance, assetCode)} />

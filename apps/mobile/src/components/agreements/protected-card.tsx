@@ -60,7 +60,7 @@ export function ProtectedCard({ agreement, escrow, onPress }: ProtectedCardProps
           style={styles.card}
         >
           <View style={styles.header}>
-            <Circle diameter={SIZES.touchTarget} color="protectedFill">
+            <Circle diameter={SIZES.rowIcon} color="protectedFill">
               <Icon name="shield-checkmark" size="large" color="onProtectedSuccess" />
             </Circle>
             <View style={styles.titles}>
@@ -85,7 +85,12 @@ export function ProtectedCard({ agreement, escrow, onPress }: ProtectedCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.hero, padding: SPACING.gutter, gap: SPACING.lg },
+  card: {
+    borderRadius: RADII.hero,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.gutter,
+    gap: SPACING.lg,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -7,12 +7,12 @@ import type { MilestoneProps } from './milestone-loader';
 
 export function MilestoneButtons({ agreement, milestone }: MilestoneProps): ReactNode {
   const context = useTextContext(agreement);
-  const { startAction, blockedReason } = useMilestoneActions(agreement, milestone);
+  const { startAction, getBlockedReason } = useMilestoneActions(agreement, milestone);
   return listMilestoneButtons(agreement, milestone, context).map(({ action, ...button }, index) => (
     <Button
       key={action}
-      isDisabled={blockedReason !== null}
-      disabledReason={index === 0 ? blockedReason : null}
+      isDisabled={getBlockedReason(action) !== null}
+      disabledReason={index === 0 ? getBlockedReason(action) : null}
       onPress={() => startAction(action)}
       {...button}
     />

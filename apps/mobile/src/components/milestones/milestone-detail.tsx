@@ -45,7 +45,7 @@ export function MilestoneDetail({ updatedAt, onRefresh, ...milestoneProps }: Loa
         <>
           {!agreement.isProtected && <ProtectionStatus agreement={agreement} />}
           <MilestoneProgress {...milestoneProps} />
-          <PayoutSetupNotice agreement={agreement} />
+          <PayoutSetupNotice agreement={agreement} hasAction />
         </>
       )}
       <SectionLabel>Agreed</SectionLabel>

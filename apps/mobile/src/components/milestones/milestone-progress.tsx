@@ -1,10 +1,39 @@
-import { getMilestoneNextStep, toEpochMs } from '@tramo/domain';
-import type { ReactNode } from 'react';
+import { getMilestoneNextStep, toEpochMs, type NextStep } from '@tramo/domain';
+import type { Milestone } from '@tramo/domain/schemas';
+import { router } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
 import { describePayoutProblem, PENDING_ACTION_TEXTS } from '../../agreements/milestone-text';
 import { describeNextStep, NEXT_STEP_ICONS } from '../../agreements/next-step-text';
+import { getMilestoneRoute } from '../../agreements/routes';
+import type { TextContext } from '../../agreements/text-context';
 import { useTextContext } from '../../hooks/use-text-context';
 import { Card, ProgressBar, RowContent } from '../ui';
 import type { MilestoneProps } from './milestone-loader';
+
+function describeProgress(
+  { pendingAction, payoutProblem }: Milestone,
+  step: NextStep,
+  context: TextContext,
+): ComponentProps<typeof RowContent> {
+  if (pendingAction) {
+    return {
+      icon: 'time-outline',
+      tone: 'warning',
+      title: PENDING_ACTION_TEXTS[pendingAction],
+      subtitle: 'Waiting for the network to confirm',
+    };
+  }
+  if (payoutProblem) {
+    return {
+      icon: 'pause',
+      tone: 'warning',
+      title: 'The payment is on hold',
+      subtitle: describePayoutProblem(payoutProblem, context),
+    };
+  }
+  const { title, detail } = describeNextStep(step, context);
+  return { ...NEXT_STEP_ICONS[step.kind], title, subtitle: detail };
+}
 
 function getElapsedFraction(start: string, end: string, now: Date): number {
   return (now.getTime() - toEpochMs(start)) / (toEpochMs(end) - toEpochMs(start));
@@ -14,46 +43,25 @@ function getElapsedFraction(start: string, end: string, now: Date): number {
 export function MilestoneProgress({
   agreement,
   milestone,
-  onPress,
-}: MilestoneProps & { onPress?: () => void }): ReactNode {
+  isLink,
+}: MilestoneProps & { isLink?: boolean }): ReactNode {
   const context = useTextContext(agreement);
-  const { pendingAction, payoutProblem, deliveredAt, reviewEndsAt } = milestone;
+  const { index, deliveredAt, reviewEndsAt } = milestone;
   const step = getMilestoneNextStep(agreement, milestone, context.now);
-  const hasChevron = Boolean(onPress);
   if (!step) return null;
 
-  if (pendingAction) {
+  const content = describeProgress(milestone, step, context);
+  if (isLink) {
     return (
-      <Card onPress={onPress}>
-        <RowContent
-          icon="time-outline"
-          tone="warning"
-          title={PENDING_ACTION_TEXTS[pendingAction]}
-          subtitle="Waiting for the network to confirm"
-          hasChevron={hasChevron}
-        />
+      <Card onPress={() => router.navigate(getMilestoneRoute(agreement.id, index))}>
+        <RowContent {...content} overline={`Milestone ${index + 1}`} hasChevron />
       </Card>
     );
   }
-  if (payoutProblem) {
-    return (
-      <Card onPress={onPress}>
-        <RowContent
-          icon="pause"
-          tone="warning"
-          title="The payment is on hold"
-          subtitle={describePayoutProblem(payoutProblem, context)}
-          hasChevron={hasChevron}
-        />
-      </Card>
-    );
-  }
-
-  const { title, detail } = describeNextStep(step, context);
   return (
-    <Card onPress={onPress}>
-      <RowContent {...NEXT_STEP_ICONS[step.kind]} title={title} subtitle={detail} hasChevron={hasChevron} />
-      {step.kind === 'review' && deliveredAt && reviewEndsAt && !onPress ? (
+    <Card>
+      <RowContent {...content} />
+      {step.kind === 'review' && deliveredAt && reviewEndsAt ? (
         <ProgressBar
           label="Review period elapsed"
           progress={getElapsedFraction(deliveredAt, reviewEndsAt, context.now)}

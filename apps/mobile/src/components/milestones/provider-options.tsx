@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { getPartyActions } from '../../agreements/milestone-controls';
+import type { ComponentProps, ReactNode } from 'react';
+import { getPartyActions, type PartyAction } from '../../agreements/milestone-controls';
 import { useMilestoneActions } from '../../hooks/use-milestone-actions';
 import { useTextContext } from '../../hooks/use-text-context';
 import { ListRow, RowGroup, SectionLabel } from '../ui';
@@ -7,9 +7,18 @@ import type { MilestoneProps } from './milestone-loader';
 
 export function ProviderOptions({ agreement, milestone }: MilestoneProps): ReactNode {
   const { format, now, assetCode } = useTextContext(agreement);
-  const { startAction, blockedReason } = useMilestoneActions(agreement, milestone);
+  const { startAction, getBlockedReason } = useMilestoneActions(agreement, milestone);
   const actions = getPartyActions(agreement, milestone, now);
   if (!actions.includes('refund')) return null;
+
+  function getRowProps(action: PartyAction, description: string): Partial<ComponentProps<typeof ListRow>> {
+    const blockedReason = getBlockedReason(action);
+    return {
+      subtitle: blockedReason ?? description,
+      isDisabled: blockedReason !== null,
+      onPress: () => startAction(action),
+    };
+  }
 
   return (
     <>
@@ -20,17 +29,13 @@ export function ProviderOptions({ agreement, milestone }: MilestoneProps): React
             icon="flag-outline"
             tone="danger"
             title="Open dispute"
-            subtitle={blockedReason ?? 'Ask an administrator to decide'}
-            isDisabled={blockedReason !== null}
-            onPress={() => startAction('openDispute')}
+            {...getRowProps('openDispute', 'Ask an administrator to decide')}
           />
         )}
         <ListRow
           icon="arrow-undo-outline"
           title={`Refund ${format.formatAmount(milestone.amount, assetCode)}`}
-          subtitle={blockedReason ?? 'Give up this payment and return it to the client'}
-          isDisabled={blockedReason !== null}
-          onPress={() => startAction('refund')}
+          {...getRowProps('refund', 'Return this payment to the client')}
         />
       </RowGroup>
     </>

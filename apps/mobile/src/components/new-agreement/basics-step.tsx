@@ -30,7 +30,7 @@ export function BasicsStep({ draft, errors, availability }: DraftForm): ReactNod
     <DraftStep
       step={1}
       title="New agreement"
-      subtitle="For a job or a purchase, paid in steps."
+      subtitle="Saved on this phone as you go."
       headerRight={
         hasDraftText(draft) && (
           <DiscardButton
@@ -50,7 +50,7 @@ export function BasicsStep({ draft, errors, availability }: DraftForm): ReactNod
       ) : null}
       <TextField
         label="Agreement title"
-        placeholder="Café brand identity"
+        placeholder="What is the job or purchase?"
         value={draft.title}
         onChangeText={(title) => updateAgreementDraft({ title })}
         error={areErrorsVisible ? errors.title : null}
@@ -85,7 +85,7 @@ export function BasicsStep({ draft, errors, availability }: DraftForm): ReactNod
             icon="globe-outline"
             title={`${formatCount(hiddenAssets.length, 'asset')} hidden`}
             subtitle="Not offered to you. See why"
-            onPress={() => router.push('/availability')}
+            onPress={() => router.navigate('/availability')}
           />
         )}
       </RowGroup>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasMilestoneText, type MilestoneDraft, type OfferedDraft } from '../../agreements/agreement-draft';
 import { SPACING } from '../../constants/theme';
 import { updateAgreementDraft } from '../../stores/agreement-draft-store';
-import { Card, Divider, IconCircle, RowContent, Text, TextField } from '../ui';
+import { Card, IconCircle, RowContent, Text, TextField } from '../ui';
 import { DeadlineField } from './deadline-field';
 import { DiscardButton } from './discard-button';
 
@@ -50,12 +50,11 @@ export function MilestoneEditor({
         title={`Milestone ${index + 1}`}
         trailing={draft.milestones.length > 1 && removeButton}
       />
-      <Divider />
       <View style={styles.fields}>
         <TextField
           isInset
           label="Title"
-          placeholder="Logo and colors"
+          placeholder="Name this step"
           value={milestone.title}
           onChangeText={(title) => updateMilestone({ title })}
           error={getError('title')}
@@ -100,6 +99,6 @@ export function MilestoneEditor({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.xxs },
+  fields: { gap: SPACING.xs },
   assetCode: { paddingRight: SPACING.md },
 });

@@ -1,20 +1,20 @@
-import { calculateTotal, getAssetCode, MAX_MILESTONE_COUNT } from '@tramo/domain';
+import { getAssetCode, MAX_MILESTONE_COUNT } from '@tramo/domain';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { EMPTY_MILESTONE, hasMilestoneError, type MilestoneDraft } from '../../agreements/agreement-draft';
 import { SIZES } from '../../constants/theme';
 import type { DraftForm } from '../../hooks/use-draft-form';
-import { useFormat } from '../../hooks/use-format';
+import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { updateAgreementDraft } from '../../stores/agreement-draft-store';
-import { formatCount } from '../../utils/text';
-import { Button, FieldMessage, KeyValueRow, SegmentBar } from '../ui';
+import { Button, FieldMessage } from '../ui';
 import { DraftStep } from './draft-step';
+import { DraftTotal } from './draft-total';
 import { MilestoneEditor } from './milestone-editor';
 import { MilestoneSummary } from './milestone-summary';
 
 export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactNode {
-  const format = useFormat();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [openIndex, setOpenIndex] = useState(0);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
@@ -81,17 +81,7 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
     <>
       {areErrorsVisible && stepError ? <FieldMessage error={stepError} /> : null}
       <View>
-        <SegmentBar
-          label="Each milestone’s share of the total"
-          segments={input.milestones.map(({ amount }) => ({
-            weight: Number(amount),
-            color: amount === '0' ? 'fill' : 'accent',
-          }))}
-        />
-        <KeyValueRow
-          label={`Total · ${formatCount(milestones.length, 'milestone')}`}
-          value={format.formatAmount(calculateTotal(input.milestones), assetCode)}
-        />
+        {!isKeyboardVisible && <DraftTotal milestones={input.milestones} assetCode={assetCode} />}
         <Button label="Continue" onPress={submitStep} />
       </View>
     </>

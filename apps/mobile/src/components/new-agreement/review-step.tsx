@@ -20,7 +20,7 @@ import { ReviewDaysRow } from './review-days-row';
 
 function openShareScreen(agreement: Agreement): void {
   router.dismissAll();
-  router.push(`${getAgreementRoute(agreement.id)}/share`);
+  router.navigate(`${getAgreementRoute(agreement.id)}/share`);
   updateAgreementDraft(EMPTY_DRAFT);
 }
 

@@ -54,7 +54,6 @@ export function EvidenceThumbnail({
 
 const styles = StyleSheet.create({
   thumbnail: {
-    width: '31%',
     height: SIZES.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',

@@ -20,11 +20,12 @@ export function StatementBody({
       {statement.evidence.length > 0 && (
         <View style={styles.grid}>
           {statement.evidence.map((evidence) => (
-            <EvidenceThumbnail
-              key={evidence.id}
-              evidence={evidence}
-              onPress={() => router.push(`${milestoneRoute}/evidence/${evidence.id}`)}
-            />
+            <View key={evidence.id} style={styles.cell}>
+              <EvidenceThumbnail
+                evidence={evidence}
+                onPress={() => router.navigate(`${milestoneRoute}/evidence/${evidence.id}`)}
+              />
+            </View>
           ))}
         </View>
       )}
@@ -33,5 +34,6 @@ export function StatementBody({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.3%', padding: SPACING.xs },
 });

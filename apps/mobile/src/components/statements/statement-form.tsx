@@ -28,7 +28,7 @@ export function StatementForm({
 }: MilestoneProps & { kind: StatementKind }): ReactNode {
   const { action, textRule, ...form } = STATEMENT_FORMS[kind];
   const { format, now, assetCode } = useTextContext(agreement);
-  const { blockedReason } = useMilestoneActions(agreement, milestone);
+  const { getBlockedReason } = useMilestoneActions(agreement, milestone);
   const draftKey = getDraftKey(kind, milestone.id);
   const draft = useStatementDraft(draftKey);
   const uploads = useUploads(draftKey);
@@ -61,13 +61,15 @@ export function StatementForm({
       {statementMutation.error && <Notice tone="danger" title={getErrorMessage(statementMutation.error)} />}
       {skipsUploads && (
         <Text variant="caption" color="secondary" align="center">
-          No need to wait. You can add the rest once the dispute is open.
+          No need to wait: you can add files afterwards.
         </Text>
       )}
       <Button
         label={skipsUploads ? `Continue without ${formatCount(uploads.length, 'file')}` : form.submitLabel}
         isLoading={statementMutation.isPending}
-        disabledReason={closedReason ?? blockedReason ?? (skipsUploads ? null : getUploadReason(uploads))}
+        disabledReason={
+          closedReason ?? getBlockedReason(action) ?? (skipsUploads ? null : getUploadReason(uploads))
+        }
         onPress={submitStatement}
       />
     </>

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SPACING, TYPOGRAPHY, type ColorName } from '../../constants/theme';
 import { useFormat } from '../../hooks/use-format';
-import { Text } from './text';
-
-/** Advance width of a tabular Inter Bold digit, as a fraction of the font size. */
-const DIGIT_WIDTH_RATIO = 0.64;
+import { estimateTextWidth, Text } from './text';
 
 interface AmountProps {
   text: string;
@@ -20,9 +17,8 @@ export function Amount({ text, unit, color, isFractionMuted }: AmountProps): Rea
 
   // `adjustsFontSizeToFit` would shrink the unit too, until it is unreadable beside a long number.
   const suffix = unit ? ` ${unit}` : '';
-  const availableWidth =
-    width - 2 * SPACING.gutter - suffix.length * TYPOGRAPHY.heading.fontSize * DIGIT_WIDTH_RATIO;
-  const scale = Math.min(1, availableWidth / (text.length * TYPOGRAPHY.amount.fontSize * DIGIT_WIDTH_RATIO));
+  const availableWidth = width - 2 * SPACING.gutter - estimateTextWidth(suffix, TYPOGRAPHY.heading.fontSize);
+  const scale = Math.min(1, availableWidth / estimateTextWidth(text, TYPOGRAPHY.amount.fontSize));
   const fittedStyle = {
     fontSize: TYPOGRAPHY.amount.fontSize * scale,
     letterSpacing: TYPOGRAPHY.amount.letterSpacing * scale,

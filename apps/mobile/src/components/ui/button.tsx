@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.button,
     borderRadius: RADII.button,
-    paddingHorizontal: SPACING.gutter,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   },
   ring: { padding: SPACING.lg, borderRadius: RADII.full, borderWidth: SIZES.border },
   texts: { alignSelf: 'stretch', gap: SPACING.sm },
-  actions: { minWidth: '64%', maxWidth: '100%', gap: SPACING.sm },
+  actions: { minWidth: '72%', maxWidth: '100%', gap: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -14,11 +15,8 @@ interface KeypadProps {
 }
 
 export function Keypad({ onKeyPress, onDelete, decimalSeparator, isDisabled }: KeypadProps): ReactNode {
-  const { height } = useWindowDimensions();
-  const style = [
-    styles.key,
-    { height: height < SIZES.compactScreenHeight ? SIZES.touchTarget : SIZES.slider },
-  ];
+  const isCompact = useIsCompact();
+  const style = [styles.key, { height: isCompact ? SIZES.touchTarget : SIZES.slider }];
   const keyProps = { haptic: 'light', isDisabled, style } as const;
 
   function renderKey(key: string, label = key): ReactNode {

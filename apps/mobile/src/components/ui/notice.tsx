@@ -36,7 +36,7 @@ export function Notice({ title, tone = 'warning', icon, action, children }: Noti
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.body}>
-        <Text variant="rowTitle" color={foreground}>
+        <Text variant="rowTitle" color={tone === 'neutral' ? 'text' : foreground}>
           {title}
         </Text>
         {children ? (

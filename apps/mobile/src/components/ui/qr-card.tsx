@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useTheme } from '../../hooks/use-theme';
 import { Card } from './card';
 import { Text } from './text';
@@ -18,6 +19,7 @@ interface QrCardProps {
 
 export function QrCard({ value, label, title, caption, qrRef, children }: QrCardProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <Card style={styles.card}>
       <View
@@ -28,7 +30,7 @@ export function QrCard({ value, label, title, caption, qrRef, children }: QrCard
       >
         <QRCode
           value={value}
-          size={SIZES.qrCode}
+          size={isCompact ? SIZES.compactQrCode : SIZES.qrCode}
           quietZone={SPACING.sm}
           color={colors.qrForeground}
           backgroundColor={colors.qrBackground}

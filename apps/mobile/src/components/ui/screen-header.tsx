@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -31,8 +32,9 @@ export function ScreenHeader({
   headerCenter,
   headerRight,
 }: ScreenHeaderProps): ReactNode {
+  const isCompact = useIsCompact();
   const tabTitle = isTab && title && (
-    <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+    <Text variant={isCompact ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
       {title}
     </Text>
   );

@@ -80,7 +80,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, gap: SPACING.md },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
   titles: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs },
   footer: {
     paddingHorizontal: SPACING.gutter,

@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
@@ -22,10 +22,18 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   const sheetRef = useRef<TrueSheet>(null);
   const isPresentedRef = useRef(false);
 
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    void (isOpen ? sheetRef.current?.present() : sheetRef.current?.dismiss());
+  // iOS leaves a presented sheet on screen after it unmounts. The cleanup of a layout effect
+  // runs while the native view is still attached, so it can dismiss the sheet in that case too.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    if (!isOpen || !sheet) return;
+    isPresentedRef.current = true;
+    void sheet.present();
+    return () => {
+      // `dismiss` rejects if Android has already removed the view, which also dismisses the sheet.
+      if (isPresentedRef.current) sheet.dismiss().catch(() => undefined);
+      isPresentedRef.current = false;
+    };
   }, [isOpen]);
 
   // A drag, a tap outside or Android's Back dismisses the sheet natively while `isOpen` is still true.

@@ -8,6 +8,9 @@ import { FieldMessage } from './field-message';
 import { Shake } from './shake';
 import { MAX_FONT_SCALE, Text } from './text';
 
+/** A single-line field shows its counter from this fraction of `characterLimit`. */
+const COUNTER_THRESHOLD = 0.75;
+
 interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
@@ -37,9 +40,11 @@ export function TextField({
   const { formatNumber } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
   const { value, multiline } = inputProps;
-  const counter = characterLimit
-    ? `${formatNumber(countCharacters(value))} / ${formatNumber(characterLimit)}`
-    : undefined;
+  const characterCount = countCharacters(value);
+  const counter =
+    characterLimit && (multiline || characterCount >= characterLimit * COUNTER_THRESHOLD)
+      ? `${formatNumber(characterCount)} / ${formatNumber(characterLimit)}`
+      : undefined;
   const focusColor = isFocused ? colors.accent : colors.transparent;
   const boxColors = {
     backgroundColor: isInset ? colors.inset : colors.card,

@@ -9,6 +9,13 @@ const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
 export const MAX_FONT_SCALE = 2;
 const MAX_LARGE_FONT_SCALE = 1.35;
 
+/** Advance width of a tabular Inter digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.64;
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return text.length * fontSize * DIGIT_WIDTH_RATIO;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
