@@ -1,4 +1,4 @@
-import { Keypair, Operation } from '@stellar/stellar-sdk';
+import { AuthRequiredFlag, Keypair, Operation } from '@stellar/stellar-sdk';
 import { toStroops } from '@tramo/domain';
 import { describe, expect, it } from 'vitest';
 import { buildPayment, startClient, USDC, USDC_ID } from './network-client.ts';
@@ -106,6 +106,18 @@ describe('changeTrust', () => {
     ]);
 
     expect(result).toEqual(buildFailure({ change_trust: 'no_issuer' }));
+  });
+
+  it('starts unauthorized when the issuer requires authorization', async () => {
+    const client = await startClient();
+    const sender = client.createAccount({ usdc: '1' });
+    client.network.setAccountFlags(USDC.issuer!, AuthRequiredFlag);
+
+    const { result } = await client.applyOperations(sender, [
+      buildPayment(client.createAccount({ usdc: '0' }), '1', USDC),
+    ]);
+
+    expect(result).toEqual(buildFailure({ payment: 'not_authorized' }));
   });
 
   it('keeps a trustline that has a balance', async () => {

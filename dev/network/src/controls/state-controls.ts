@@ -75,6 +75,11 @@ export class StateControls {
     });
   }
 
+  /** `flags` is a bit mask: AUTH_REQUIRED 1, AUTH_REVOCABLE 2, AUTH_CLAWBACK_ENABLED 8. */
+  setAccountFlags(account: string, flags: number): void {
+    updateAccount(this.ledger.entries, account, (entry) => (entry.flags = flags));
+  }
+
   /** Sets the SEP-29 data entry. As on the real network, only the sending client enforces it. */
   requireMemo(account: string): void {
     const name = { accountId: toAccountId(account), dataName: 'config.memo_required' };

@@ -15,12 +15,23 @@ export interface Account {
   subentryCount: number;
   sponsoredCount: number;
   sponsoringCount: number;
+  /** A bit mask of `xdr.AccountFlags`. */
+  flags: number;
   signers: xdr.Signer[];
 }
 
 export function buildAccount(store: EntryStore, address: string, balance: bigint): Account {
   const sequence = BigInt(store.ledgerSequence) << 32n;
-  return { address, balance, sequence, subentryCount: 0, sponsoredCount: 0, sponsoringCount: 0, signers: [] };
+  return {
+    address,
+    balance,
+    sequence,
+    subentryCount: 0,
+    sponsoredCount: 0,
+    sponsoringCount: 0,
+    flags: 0,
+    signers: [],
+  };
 }
 
 export function getSpendableBalance(account: Account): bigint {
@@ -32,7 +43,7 @@ export function getSpendableBalance(account: Account): bigint {
 export function findAccount(store: EntryStore, address: string): Account | undefined {
   const data = store.getData(getAccountKey(address));
   if (data?.type !== 'account') return undefined;
-  const { balance, seqNum, numSubEntries, signers, ext } = data.account;
+  const { balance, seqNum, numSubEntries, flags, signers, ext } = data.account;
   const sponsorship = ext.type === 'v1' && ext.v1.ext.type === 'v2' ? ext.v1.ext.v2 : undefined;
   return {
     address,
@@ -41,6 +52,7 @@ export function findAccount(store: EntryStore, address: string): Account | undef
     subentryCount: numSubEntries,
     sponsoredCount: sponsorship?.numSponsored ?? 0,
     sponsoringCount: sponsorship?.numSponsoring ?? 0,
+    flags,
     signers,
   };
 }
@@ -69,7 +81,7 @@ export function saveAccount(store: EntryStore, account: Account, extension?: xdr
     seqNum: account.sequence,
     numSubEntries: account.subentryCount,
     inflationDest: null,
-    flags: 0,
+    flags: account.flags,
     homeDomain: '',
     thresholds: THRESHOLDS,
     signers: account.signers,

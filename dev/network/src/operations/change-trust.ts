@@ -1,4 +1,4 @@
-import { Asset, xdr } from '@stellar/stellar-sdk';
+import { Asset, AuthRequiredFlag, xdr } from '@stellar/stellar-sdk';
 import { findAccount, updateAccount } from '../ledger/accounts.ts';
 import { findTrustline, getTrustlineKey, saveTrustline, type Trustline } from '../ledger/trustlines.ts';
 import type { OperationContext, OperationEffects } from './context.ts';
@@ -20,9 +20,11 @@ export function applyChangeTrust(
   const trustline = findTrustline(store, source, asset);
   if (trustline ? limit < trustline.balance : limit === 0n) return { code: 'invalid_limit' };
   if (trustline && limit === 0n) return deleteTrustline(context, trustline);
-  if (!asset.issuer || !findAccount(store, asset.issuer)) return { code: 'no_issuer' };
+  const issuer = asset.issuer && findAccount(store, asset.issuer);
+  if (!issuer) return { code: 'no_issuer' };
+  const isAuthorized = (issuer.flags & AuthRequiredFlag) === 0;
   if (!trustline)
-    return createTrustline(context, { address: source, asset, balance: 0n, limit, isAuthorized: true });
+    return createTrustline(context, { address: source, asset, balance: 0n, limit, isAuthorized });
   saveTrustline(store, { ...trustline, limit });
   return { code: 'success' };
 }
