@@ -21,6 +21,7 @@ const MAIL_STYLES: Record<NotificationType, MailStyle> = {
   released: { label: 'Released', tone: 'success' },
   refunded: { label: 'Refunded', tone: 'accent' },
   payoutFailed: { label: 'Needs attention', tone: 'warning' },
+  approvalBlocked: { label: 'Needs attention', tone: 'warning' },
   expired: { label: 'Expired', tone: 'warning' },
 };
 

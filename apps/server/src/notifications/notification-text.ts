@@ -73,6 +73,12 @@ const TEXT_BUILDERS: Record<NotificationType, TextBuilder> = {
     title: 'Payment delayed',
     body: `${phrases.amount} for ${phrases.work} couldn’t be paid yet. ${describePayoutProblem(phrases, milestone?.payoutProblem)}`,
   }),
+  approvalBlocked: ({ counterparty, work, amount, assetCode }) => ({
+    title: 'A payment is waiting for you',
+    body:
+      `${counterparty} wants to pay you ${amount} for ${work}, but your wallet can’t receive ${assetCode}. ` +
+      'Add it on Home, or check whether it’s frozen or at its limit. Then ask them to approve again.',
+  }),
   expired: ({ work }) => ({
     title: 'Agreement expired',
     body: `${work} wasn’t funded before its first deadline, so no money moved. Duplicate it to start again with new dates.`,

@@ -13,6 +13,7 @@ export const notificationTypeSchema = z.enum([
   'released',
   'refunded',
   'payoutFailed',
+  'approvalBlocked',
   'expired',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
