@@ -2,7 +2,7 @@ import { toStroops } from './amount.ts';
 import { calculateOperatorFee } from './fees.ts';
 import { hashTerms } from './hashes.ts';
 import type { Agreement } from './schemas/index.ts';
-import { calculateTotal } from './terms-validation.ts';
+import { calculateTotal, type MilestoneTerms } from './terms-validation.ts';
 import { toEpochSeconds } from './time.ts';
 
 /** What a funding transaction commits to. Amounts are in stroops and deadlines in Unix seconds. */
@@ -17,9 +17,18 @@ export interface EscrowTerms {
   operatorFee: bigint;
 }
 
+interface AcceptedTerms extends Pick<
+  Agreement,
+  'id' | 'title' | 'assetId' | 'reviewDays' | 'autoRelease' | 'operatorFeeRate'
+> {
+  client: { publicKey: string } | null;
+  provider: { publicKey: string } | null;
+  milestones: readonly MilestoneTerms[];
+}
+
 /** Derives the contract's terms from the values that an accepted agreement displays. */
 export function deriveEscrowTerms(
-  agreement: Agreement,
+  agreement: AcceptedTerms,
   network: { arbiterAccount: string; escrowWasmHash: string },
 ): EscrowTerms {
   const { id, client, provider, assetId, reviewDays, autoRelease, milestones } = agreement;

@@ -1,4 +1,4 @@
-import { calculateOperatorFee, hashTerms, toDecimal } from '@tramo/domain';
+import { deriveEscrowTerms, toDecimal } from '@tramo/domain';
 import { getEscrowContractId } from '@tramo/stellar';
 import type { Config } from '../config/config.ts';
 import type { AgreementEntity } from './agreement.entity.ts';
@@ -8,22 +8,17 @@ export function deriveEscrowIdentity(
   agreement: AgreementEntity,
   config: Config,
 ): { termsHash: string; contractId: string } {
-  const { id, clientPubKey, providerPubKey } = agreement;
-  if (!clientPubKey || !providerPubKey) throw new Error(`agreement ${id} must have both parties`);
-  const termsHash = hashTerms({
-    ...agreement,
-    agreementId: id,
-    clientPubKey,
-    providerPubKey,
-    arbiterPubKey: config.ARBITER_ACCOUNT,
-    wasmHash: config.ESCROW_WASM_HASH,
-    operatorFee: calculateOperatorFee(agreement.total, agreement.operatorFeeRate),
-    milestones: agreement.milestones
-      .toSorted((first, second) => first.index - second.index)
-      .map((milestone) => ({ ...milestone, amount: toDecimal(milestone.amount) })),
-  });
-  return {
-    termsHash,
-    contractId: getEscrowContractId(clientPubKey, termsHash, config.STELLAR_NETWORK_PASSPHRASE),
-  };
+  const { clientPubKey, providerPubKey } = agreement;
+  const { client, termsHash } = deriveEscrowTerms(
+    {
+      ...agreement,
+      client: clientPubKey ? { publicKey: clientPubKey } : null,
+      provider: providerPubKey ? { publicKey: providerPubKey } : null,
+      milestones: agreement.milestones
+        .toSorted((first, second) => first.index - second.index)
+        .map((milestone) => ({ ...milestone, amount: toDecimal(milestone.amount) })),
+    },
+    { arbiterAccount: config.ARBITER_ACCOUNT, escrowWasmHash: config.ESCROW_WASM_HASH },
+  );
+  return { termsHash, contractId: getEscrowContractId(client, termsHash, config.STELLAR_NETWORK_PASSPHRASE) };
 }

@@ -1,12 +1,12 @@
 import type { StoredMilestoneStatus } from '@tramo/domain';
 import type { PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
-import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation, Unique } from 'typeorm';
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
 import { StroopsColumn, TimeColumn } from '../database/columns.ts';
 import { AgreementEntity } from './agreement.entity.ts';
 
 /** Every time is network time. */
 @Entity('milestones')
-@Unique(['agreementId', 'index'])
+@Index('milestones_agreement_idx', { synchronize: false })
 @Index('milestones_pending_idx', ['deadline'], { where: `status = 'Pending'` })
 @Index('milestones_delivered_idx', ['reviewEndsAt'], { where: `status = 'Delivered'` })
 export class MilestoneEntity {

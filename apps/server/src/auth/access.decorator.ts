@@ -17,6 +17,8 @@ export interface Caller extends Market {
   publicKey: string;
   /** Null in a wallet-only session. */
   email: string | null;
+  /** The ISO network time at which the key was first registered. */
+  registeredAt: string;
 }
 
 export interface AuthenticatedRequest extends Request {

@@ -52,10 +52,16 @@ export class AccessGuard implements CanActivate {
       return true;
     }
     if (session.kind === 'wallet' && (level === 'wallet' || level === 'user')) {
-      const { publicKey, email, country, platform } = session;
+      const { publicKey, email, registeredAt, country, platform } = session;
       if (level === 'user' && email === null)
         throw new ApiException(401, 'sign_in_required', 'Sign in to continue.');
-      request.caller = { publicKey, email, country, platform: getPlatform(request) ?? platform };
+      request.caller = {
+        publicKey,
+        email,
+        registeredAt,
+        country,
+        platform: getPlatform(request) ?? platform,
+      };
       return true;
     }
     throw createForbiddenError();

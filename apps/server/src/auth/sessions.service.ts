@@ -1,12 +1,18 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS } from '@tramo/domain';
+import DataLoader from 'dataloader';
 import { EntityManager, LessThan, MoreThan } from 'typeorm';
 import { PreparedQueriesService, type PreparedQuery } from '../database/prepared-queries.service.ts';
+import { selectIsoTime, selectJsonObject } from '../database/sql.ts';
 import type { Caller } from './access.decorator.ts';
 import { SessionEntity, type SessionKind } from './session.entity.ts';
 
 export type Session = { kind: 'email' | 'admin'; email: string } | ({ kind: 'wallet' } & Caller);
+
+interface SessionRow {
+  session: (Session & { expiresAt: string }) | null;
+}
 
 const LIFETIME_MS: Record<SessionKind, number> = {
   email: HOUR_MS / 2,
@@ -14,12 +20,18 @@ const LIFETIME_MS: Record<SessionKind, number> = {
   admin: 8 * HOUR_MS,
 };
 
-const SESSION_QUERY: PreparedQuery = {
-  name: 'session',
-  text: `
-    SELECT s.kind, s.email, s.public_key AS "publicKey", p.country, p.platform, s.expires_at < $3 AS "isRenewable"
-    FROM sessions s LEFT JOIN profiles p USING (public_key)
-    WHERE s.token_hash = $1 AND s.expires_at > $2`,
+const SESSION_SQL = selectJsonObject(`
+  SELECT kind, sessions.email, public_key AS "publicKey", country, platform,
+    ${selectIsoTime('profiles.created_at')} AS "registeredAt",
+    ${selectIsoTime('expires_at')} AS "expiresAt"
+  FROM sessions LEFT JOIN profiles USING (public_key) WHERE token_hash = requested.hash`);
+
+/** Returns one row for each token hash in $1, in the same order. */
+const SESSIONS_QUERY: PreparedQuery = {
+  name: 'sessions',
+  // The subselect hides the array's length from the planner, which would otherwise replan every call.
+  text: `SELECT ${SESSION_SQL} AS session
+    FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY requested (hash, index) ORDER BY index`,
 };
 
 export function hashToken(token: string): Buffer {
@@ -32,6 +44,12 @@ function getExpiry(kind: SessionKind): Date {
 
 @Injectable()
 export class SessionsService {
+  /** Requests that arrive in one turn of the event loop share a query. No cache, so revocation is immediate. */
+  private readonly loader = new DataLoader<Buffer, SessionRow>(
+    (tokenHashes) => this.queries.findRows<SessionRow>(SESSIONS_QUERY, [tokenHashes]),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
   constructor(
     private readonly manager: EntityManager,
     private readonly queries: PreparedQueriesService,
@@ -54,16 +72,15 @@ export class SessionsService {
   /** Renews a wallet session at most once a day, so that it expires only when unused. */
   async findSession(token: string): Promise<Session | null> {
     const tokenHash = hashToken(token);
-    const renewedExpiry = getExpiry('wallet');
-    const [session] = await this.queries.findRows<Session & { isRenewable: boolean }>(SESSION_QUERY, [
-      tokenHash,
-      new Date(),
-      new Date(renewedExpiry.getTime() - DAY_MS),
-    ]);
-    if (session?.kind === 'wallet' && session.isRenewable) {
-      await this.manager.update(SessionEntity, { tokenHash }, { expiresAt: renewedExpiry });
+    const { session } = await this.loader.load(tokenHash);
+    if (!session) return null;
+
+    const remainingMs = Date.parse(session.expiresAt) - Date.now();
+    if (remainingMs <= 0) return null;
+    if (session.kind === 'wallet' && remainingMs < LIFETIME_MS.wallet - DAY_MS) {
+      await this.manager.update(SessionEntity, { tokenHash }, { expiresAt: getExpiry('wallet') });
     }
-    return session ?? null;
+    return session;
   }
 
   /** Ends an `email` session and returns its email, or null if `token` is not such a session. */

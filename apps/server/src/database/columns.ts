@@ -1,6 +1,6 @@
 import { Column, type ColumnOptions, type ValueTransformer } from 'typeorm';
 
-export const bigintTransformer: ValueTransformer = {
+const bigintTransformer: ValueTransformer = {
   to: (value: bigint | null | undefined) => (typeof value === 'bigint' ? value.toString() : value),
   from: (value: string | null) => (value === null ? null : BigInt(value)),
 };

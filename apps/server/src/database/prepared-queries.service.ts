@@ -22,7 +22,7 @@ export class PreparedQueriesService {
   }
 
   async findRows<Row extends QueryResultRow>(query: PreparedQuery, values: unknown[]): Promise<Row[]> {
-    const { rows } = await this.pool.query<Row>({ ...query, values });
+    const { rows } = await this.pool.query<Row>(query, values);
     return rows;
   }
 }

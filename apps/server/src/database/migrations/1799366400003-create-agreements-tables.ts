@@ -54,9 +54,11 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
         admin_note text,
         settled_at timestamptz(3),
         settled_by text,
-        release_tx_hash text,
-        UNIQUE (agreement_id, index)
+        release_tx_hash text
       );
+      -- Covers the agreement list, which then reads no milestone rows.
+      CREATE UNIQUE INDEX milestones_agreement_idx ON milestones (agreement_id, index)
+        INCLUDE (id, amount, status, deadline, review_ends_at);
       CREATE INDEX milestones_pending_idx ON milestones (deadline) WHERE status = 'Pending';
       CREATE INDEX milestones_delivered_idx ON milestones (review_ends_at) WHERE status = 'Delivered';
 
