@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION, configureAndroidBackup: true }],
     ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'agreements' }],
+    './plugins/with-recents-cover',
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -56,6 +56,7 @@ test('acceptance check 2: the words restore the same address on another phone', 
 
   expect(address).toBe(deriveKeypair(mnemonic).publicKey);
   await expect(getText(secondPhone, address.slice(-5)).first()).toBeVisible();
+  expect(await readWalletAddress(secondPhone)).toBe(address);
 });
 
 test('the words reach no storage, address or request', async ({ openPhone, stack }) => {

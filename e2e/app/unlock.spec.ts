@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures.ts';
-import { getField, readStorage, readWalletAddress, signIn, submitWords } from '../support/onboarding.ts';
+import {
+  deleteAppData,
+  getField,
+  readStorage,
+  readWalletAddress,
+  signIn,
+  submitWords,
+} from '../support/onboarding.ts';
 import {
   approveUnlock,
   cancelUnlock,
@@ -112,6 +119,26 @@ test.describe('PIN', () => {
     await expect(getButton(page, 'Receive')).toBeVisible();
   });
 
+  test('a phone that gains a lock can use it instead of the PIN', async ({ openPhone, stack }) => {
+    const user = await stack.createUser();
+    const page = await openPhone({
+      user,
+      pin: PIN,
+      path: '/settings',
+      controls: { unlockType: 'face', skipsLockScreen: false },
+    });
+    await enterDigits(page, PIN);
+    await pressButton(page, /^Use Face ID/);
+    await enterDigits(page, PIN);
+    await approveUnlock(page);
+    await expect(getText(page, 'Unlock with Face ID')).toBeVisible();
+
+    await page.reload();
+    await approveUnlock(page);
+
+    expect(await readWalletAddress(page)).toBe(user.publicKey);
+  });
+
   test('leaving "Forgot your PIN?" returns to the locked app', async ({ openPhone, stack }) => {
     const page = await openPhone({ user: await stack.createUser(), pin: PIN });
 
@@ -172,9 +199,7 @@ test.describe('stored keys', () => {
     await expect(getButton(page, 'Receive')).toBeVisible();
     await setControls(page, { skipsLockScreen: false });
 
-    await page.evaluate(() => {
-      for (const key of Object.keys(localStorage)) if (key.includes('/data/')) localStorage.removeItem(key);
-    });
+    await deleteAppData(page);
     await page.goto('/welcome');
     await expect(getHeading(page, 'Welcome back')).toBeVisible();
     await approveUnlock(page);

@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/capture.ts';
 import { test } from '../support/fixtures.ts';
+import { deleteAppData } from '../support/onboarding.ts';
 import {
   cancelUnlock,
   enterDigits,
@@ -13,10 +14,11 @@ import {
 test('lock and recovery', async ({ openPhone, stack }) => {
   const page = await openPhone({ user: await stack.createUser(), controls: { skipsLockScreen: false } });
   await cancelUnlock(page);
-  await captureScreen(page, 'unlock/reinstalled');
+  await captureScreen(page, 'unlock/locked');
+  await deleteAppData(page);
   await page.reload();
   await cancelUnlock(page);
-  await captureScreen(page, 'unlock/locked');
+  await captureScreen(page, 'unlock/reinstalled');
   await setAppState(page, 'background');
   await captureScreen(page, 'unlock/app-switcher');
 

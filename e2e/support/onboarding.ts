@@ -75,6 +75,13 @@ export async function readWalletAddress(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
+/** Deletes everything except secure storage, as an uninstall does on iOS. */
+export async function deleteAppData(page: Page) {
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes('/data/')) localStorage.removeItem(key);
+  });
+}
+
 /** Returns the phone's `secure` storage or its ordinary `data` storage. */
 export async function readStorage(page: Page, area: 'secure' | 'data') {
   const prefix = `default/${area}/`;

@@ -62,7 +62,11 @@ export function registerFakeServices() {
       QrScanner: () => null,
     },
     filePicker: { pick: jest.fn(), compressImage: jest.fn() },
-    files: { appendToForm: jest.fn(), download: jest.fn(), clearCache: jest.fn() },
+    files: {
+      appendToForm: jest.fn(),
+      download: async ({ url, name, mimeType }) => ({ uri: url, name, mimeType }),
+      clearCache: jest.fn(),
+    },
     sharing: {
       shareText: jest.fn(),
       shareFile: jest.fn(),

@@ -21,7 +21,7 @@ export default function UnlockSetupScreen(): ReactNode {
       {method === null && (
         <PinSetup
           title="Create a PIN"
-          subtitle="This phone has no screen lock, so a 6-digit PIN will protect your wallet."
+          subtitle="This phone has no screen lock, so a PIN will protect your wallet."
           onSave={(pin) => installWallet(draft, { type: 'pin', pin })}
         />
       )}

@@ -37,7 +37,7 @@ export default function WelcomeScreen(): ReactNode {
         </Notice>
       )}
       <FadeIn style={styles.illustration}>
-        <WelcomeCard isCompact={isCompact} />
+        {!(isCompact && shareCode) && <WelcomeCard isCompact={isCompact} />}
       </FadeIn>
       <Text variant={titleVariant}>
         Pay and get paid,{'\n'}

@@ -63,7 +63,7 @@ export default function SignInScreen(): ReactNode {
               icon="globe-outline"
               tone="accent"
               title={country ? getCountryName(country) : 'Choose your country'}
-              subtitle="Your country sets what is offered"
+              subtitle="Your country"
               onPress={() => router.push('/sign-in/country')}
             />
           </RowGroup>

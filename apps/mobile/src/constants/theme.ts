@@ -142,6 +142,7 @@ export const TYPOGRAPHY = {
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
   address: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 21, letterSpacing: 0.2 },
+  word: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
   tab: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 14, fontWeight: 'normal' },

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { queryClient } from '../services/api/query-client';
 import type { PushEvent } from '../services/device/types';
 import { getServices } from '../services/registry';
 import { takeNewNotifications } from '../stores/alert-store';
-import { runSystemPrompt } from '../stores/lock-store';
+import { runSystemPrompt, useLockStore } from '../stores/lock-store';
 import { useLatestNotificationsQuery } from './use-notifications';
 import { useProfileMutation, useProfileQuery } from './use-profile';
 import { useSession } from './use-session';
@@ -25,16 +25,21 @@ export function usePush(): void {
   const preferences = useProfileQuery().data?.notificationPreferences;
   const notifications = useLatestNotificationsQuery().data?.items;
   const { mutate: updateProfile } = useProfileMutation();
+  const isLocked = useLockStore((state) => state.isLocked);
+  const isRegisteredRef = useRef(false);
   const areAlertsEnabled = isSignedIn && preferences?.alerts === true;
 
   useEffect(() => getServices().push.onMessage(handlePushEvent), []);
 
   useEffect(() => {
+    // The permission prompt waits for the unlock, because on Android it would cancel the unlock prompt.
+    if (isLocked || isRegisteredRef.current === areAlertsEnabled) return;
+    isRegisteredRef.current = areAlertsEnabled;
     if (!areAlertsEnabled) return;
     void runSystemPrompt(getServices().push.register).then((pushToken) => {
       if (pushToken) updateProfile({ pushToken });
     });
-  }, [areAlertsEnabled, updateProfile]);
+  }, [areAlertsEnabled, isLocked, updateProfile]);
 
   useEffect(() => {
     const newNotifications = notifications ? takeNewNotifications(notifications) : [];

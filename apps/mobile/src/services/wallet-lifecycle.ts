@@ -1,7 +1,7 @@
 import { deriveKeypair } from '@tramo/stellar';
 
 import { attachWalletStores } from '../stores/create-wallet-store';
-import { useLockStore } from '../stores/lock-store';
+import { lockApp, useLockStore } from '../stores/lock-store';
 import { useOnboardingStore, type WalletDraft } from '../stores/onboarding-store';
 import { clearSession, loadSession } from '../stores/session-store';
 import { useWalletStore, type WalletState } from '../stores/wallet-store';
@@ -47,7 +47,7 @@ async function readWalletState(): Promise<Partial<WalletState>> {
 export async function loadWallet(): Promise<void> {
   const state = await readWalletState();
   if (state.publicKey) await openWalletData(state.publicKey);
-  useLockStore.setState({ isLocked: true });
+  lockApp();
   useWalletStore.setState({ ...useWalletStore.getInitialState(), ...state });
 }
 

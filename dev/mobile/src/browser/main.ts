@@ -4,9 +4,10 @@ import { launchParameters } from './launch-parameters';
 import '@expo/metro-runtime';
 import { registerApp } from '@tramo/mobile/src/register-app';
 import { registerServices } from '@tramo/mobile/src/services/registry';
-import { writeVault } from '@tramo/mobile/src/services/vault/vault';
+import { eraseVault } from '@tramo/mobile/src/services/vault/vault';
+import { installWallet } from '@tramo/mobile/src/services/wallet-lifecycle';
 import { saveSession } from '@tramo/mobile/src/stores/session-store';
-import { deriveKeypair } from '@tramo/stellar';
+import { useWalletStore } from '@tramo/mobile/src/stores/wallet-store';
 
 import { phoneLog, setControls } from './phone-state';
 import { createBrowserServices, push } from './services';
@@ -15,10 +16,12 @@ import { createBrowserServices, push } from './services';
 async function installLogin(): Promise<void> {
   const { mnemonic, token, pin } = launchParameters;
   if (!mnemonic || !token) return;
-  const { publicKey } = deriveKeypair(mnemonic);
-  const details = { publicKey, backupConfirmed: true, createdAt: new Date().toISOString() };
-  await writeVault(details, mnemonic, pin ? { type: 'pin', pin } : { type: 'device' });
-  await saveSession({ level: 'user', token, publicKey });
+  await eraseVault();
+  await installWallet(
+    { origin: 'restored', mnemonic, backupConfirmed: true },
+    pin ? { type: 'pin', pin } : { type: 'device' },
+  );
+  await saveSession({ level: 'user', token, publicKey: useWalletStore.getState().publicKey });
 }
 
 const services = createBrowserServices();

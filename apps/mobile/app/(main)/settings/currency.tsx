@@ -34,8 +34,11 @@ export default function CurrencyScreen(): ReactNode {
           {[...new Set([savedCurrency, ...ratedCurrencies])].sort().map((currency) => (
             <ListRow
               key={currency}
-              title={getCurrencyName(currency)}
-              subtitle={ratedCurrencies.includes(currency) ? currency : `${currency} · no estimate available`}
+              title={currency}
+              subtitle={
+                getCurrencyName(currency) +
+                (ratedCurrencies.includes(currency) ? '' : ' · no estimate available')
+              }
               isSelected={currency === selectedCurrency}
               onPress={() => update.mutate({ fiatCurrency: currency })}
             />

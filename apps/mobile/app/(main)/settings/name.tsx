@@ -1,8 +1,10 @@
 import { findTextError, TEXT_RULES } from '@tramo/domain';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '../../../src/components/connection/connection-banner';
 import { Button, goBack, Screen, TextField } from '../../../src/components/ui';
+import { SPACING } from '../../../src/constants/theme';
 import { useProfileMutation, useProfileQuery } from '../../../src/hooks/use-profile';
 import { getErrorMessage } from '../../../src/services/api/api-error';
 
@@ -24,18 +26,22 @@ export default function DisplayNameScreen(): ReactNode {
       footer={<Button label="Save name" isLoading={update.isPending} onPress={saveName} />}
     >
       <ConnectionBanner offlineMessage="Connect to the internet to change this." />
-      <TextField
-        label="Display name"
-        hint="Optional"
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="done"
-        value={displayName}
-        error={inputError ?? (update.error && getErrorMessage(update.error, 'displayName'))}
-        onChangeText={setEditedName}
-        onSubmitEditing={saveName}
-      />
+      <View style={styles.field}>
+        <TextField
+          label="Display name"
+          hint="Optional"
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+          value={displayName}
+          error={inputError ?? (update.error && getErrorMessage(update.error, 'displayName'))}
+          onChangeText={setEditedName}
+          onSubmitEditing={saveName}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginTop: SPACING.sm } });

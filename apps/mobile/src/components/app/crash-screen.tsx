@@ -1,13 +1,13 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { queryClient } from '../../services/api/query-client';
+import { discardQueryCache } from '../../services/api/query-client';
 import { EmptyState, Screen } from '../ui';
 import { AppProviders } from './app-providers';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   // A cached response can be the cause, and it would crash every later launch too.
-  useEffect(() => queryClient.clear(), []);
+  useEffect(() => discardQueryCache(), []);
 
   return (
     <AppProviders>

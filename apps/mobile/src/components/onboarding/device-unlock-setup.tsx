@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { DeviceUnlockMethod } from '../../hooks/use-device-unlock';
 import { authenticateOnDevice } from '../../services/vault/unlock';
-import { Button, EmptyState, ListRow, Notice, RowGroup, Screen, Text } from '../ui';
+import { Button, ListRow, Notice, RowGroup, Screen } from '../ui';
 import { OnboardingProgress } from './onboarding-progress';
 
 interface DeviceUnlockSetupProps {
@@ -16,10 +16,14 @@ export function DeviceUnlockSetup({ method, onSave }: DeviceUnlockSetupProps): R
     async mutationFn() {
       if (await authenticateOnDevice('Protect your wallet')) await onSave();
     },
+    // The closure holds the recovery words, so the finished mutation must not stay in the cache.
+    gcTime: 0,
   });
 
   return (
     <Screen
+      title="Protect your wallet"
+      subtitle={`Tramo will ask for your ${method.name}, so that only you can use it.`}
       headerCenter={<OnboardingProgress step="unlock" />}
       footer={
         <>
@@ -28,23 +32,28 @@ export function DeviceUnlockSetup({ method, onSave }: DeviceUnlockSetupProps): R
               This phone’s secure storage didn’t respond. Your words are still valid, so try again.
             </Notice>
           )}
-          <Button label={`Use ${method.name}`} isLoading={setup.isPending} onPress={setup.mutate} />
+          <Button
+            label={`Use ${method.name}`}
+            icon={method.icon}
+            isLoading={setup.isPending}
+            onPress={setup.mutate}
+          />
         </>
       }
     >
-      <EmptyState
-        icon={method.icon}
-        title="Protect your wallet"
-        message={`Tramo will ask for your ${method.name}:`}
-      />
       <RowGroup>
-        <ListRow icon="arrow-up" title="Before you sign a payment" />
-        <ListRow icon="key-outline" title="Before showing your words" />
-        <ListRow icon="lock-closed-outline" title="When you open the app" />
+        <ListRow icon="arrow-up" tone="accent" title="To move money" subtitle="Every time you sign" />
+        <ListRow
+          icon="key-outline"
+          tone="accent"
+          title="To show your words"
+          subtitle="They stay on this phone"
+        />
+        <ListRow icon={method.icon} tone="accent" title="To open Tramo" subtitle="After you’ve been away" />
       </RowGroup>
-      <Text variant="caption" color="secondary" align="center">
-        If you ever turn off this phone’s lock, you’ll need your recovery words to get back in.
-      </Text>
+      <Notice tone="neutral" title="Keep your screen lock on">
+        If you turn it off, you’ll need your recovery words to get back in.
+      </Notice>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
-import { Card, SegmentBar, StepList } from '../ui';
+import { capitalizeText } from '../../utils/text';
+import { Card, IconCircle, SegmentBar, StepList, Text } from '../ui';
 
 const SEGMENTS: ComponentProps<typeof SegmentBar>['segments'] = [
   { weight: 3, color: 'success' },
@@ -34,17 +35,28 @@ const STEPS: ComponentProps<typeof StepList>['steps'] = [
 ];
 
 export function WelcomeCard({ isCompact }: { isCompact: boolean }): ReactNode {
-  const bar = <SegmentBar segments={SEGMENTS} label="A payment split into three milestones" />;
-  if (isCompact) return <Card>{bar}</Card>;
   return (
-    <Card style={styles.card}>
-      {bar}
-      <StepList steps={STEPS} />
+    <Card style={!isCompact && styles.card}>
+      <SegmentBar segments={SEGMENTS} label="A payment split into three milestones" />
+      {isCompact ? (
+        <View style={styles.summary}>
+          {STEPS.map(({ key, icon, tone }) => (
+            <View key={key} style={styles.summaryStep}>
+              <IconCircle size="step" icon={icon} tone={tone} />
+              <Text variant="captionStrong">{capitalizeText(key)}</Text>
+            </View>
+          ))}
+        </View>
+      ) : (
+        <StepList steps={STEPS} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row' },
+  summaryStep: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   card: {
     marginHorizontal: SPACING.sm,
     padding: SPACING.gutter,

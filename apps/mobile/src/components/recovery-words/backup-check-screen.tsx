@@ -69,4 +69,4 @@ export function BackupCheckScreen({ mnemonic, headerCenter, onPass }: BackupChec
   );
 }
 
-const styles = StyleSheet.create({ fields: { marginTop: SPACING.sm, gap: SPACING.xs } });
+const styles = StyleSheet.create({ fields: { marginTop: SPACING.sm, gap: SPACING.sm } });

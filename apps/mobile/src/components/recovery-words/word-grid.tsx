@@ -27,10 +27,10 @@ export function WordGrid({ mnemonic }: { mnemonic: string }): ReactNode {
               style={[styles.cell, { flexBasis: `${Math.floor(100 / columnCount)}%` }]}
             >
               <View style={[styles.word, { backgroundColor: colors.inset }]}>
-                <Text variant="pill" color="secondary" isTabular style={styles.position}>
+                <Text variant="pill" color="secondary" align="right" isTabular style={styles.position}>
                   {index + 1}
                 </Text>
-                <Text variant="rowTitle">{isHidden ? '•••••' : word}</Text>
+                <Text variant="word">{isHidden ? '•••••' : word}</Text>
               </View>
             </View>
           ))}
@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.chip,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.sm,
+    gap: SIZES.dot,
+    paddingLeft: SPACING.xs,
     borderRadius: RADII.small,
   },
   position: { minWidth: SPACING.lg },

@@ -12,6 +12,14 @@ interface CountryListProps {
   onSelect(code: string): void;
 }
 
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+function getFlagEmoji(countryCode: string): string {
+  return String.fromCodePoint(
+    ...[...countryCode].map((letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET),
+  );
+}
+
 export function CountryList({ selectedCode, onSelect }: CountryListProps): ReactNode {
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
@@ -55,7 +63,10 @@ export function CountryList({ selectedCode, onSelect }: CountryListProps): React
               title={item.name}
               label={item.name}
               leading={
-                <IconCircle text={item.code} tone={item.code === selectedCode ? 'accent' : 'neutral'} />
+                <IconCircle
+                  text={getFlagEmoji(item.code)}
+                  tone={item.code === selectedCode ? 'accent' : 'neutral'}
+                />
               }
               isSelected={item.code === selectedCode}
               onPress={() => onSelect(item.code)}

@@ -57,10 +57,10 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
     flex: 1,
-    minHeight: SIZES.slider,
+    minHeight: SIZES.actionCircle,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.notice,
+    borderRadius: RADII.small,
     borderWidth: SIZES.focusBorder,
   },
   // iOS sends no touches to a view whose opacity is 0.01 or less.

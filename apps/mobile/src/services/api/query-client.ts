@@ -8,6 +8,7 @@ import { isTransientError } from './api-error';
 
 /** Increment when a cached response changes shape: the stored cache is then discarded. */
 const CACHE_FORMAT_VERSION = '1';
+const CACHE_ITEM_NAME = 'queries';
 const MAX_RETRY_COUNT = 2;
 const MAX_PERSISTED_AGE_MS = 90 * DAY_MS;
 const MAX_PERSISTED_PAGE_COUNT = 2;
@@ -39,11 +40,21 @@ export const queryClient = new QueryClient({
   },
 });
 
+let shouldDiscardStoredCache = false;
+
+/** Empties the cache. Saving is throttled, so the next restoration also drops the stored copy. */
+export function discardQueryCache(): void {
+  shouldDiscardStoredCache = true;
+  queryClient.clear();
+}
+
 /** Restores the cache from `storage` and keeps saving it. The returned function stops that and empties it. */
 export async function attachQueryCache(storage: WalletStorage): Promise<() => void> {
+  if (shouldDiscardStoredCache) await storage.removeItem(CACHE_ITEM_NAME);
+  shouldDiscardStoredCache = false;
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    persister: createAsyncStoragePersister({ storage, key: CACHE_ITEM_NAME }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
