@@ -1,3 +1,4 @@
+import type { MailFault } from '@tramo/dev-mail';
 import {
   type ApiUser,
   createAcceptedAgreement,
@@ -11,7 +12,8 @@ import {
   waitUntil,
 } from '@tramo/dev-stack';
 import { addDays, HOUR_MS } from '@tramo/domain';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
+import { DROP_CONNECTIONS_SQL } from './support/drop-connections.ts';
 import {
   countQueuedEmails,
   getNotificationPage,
@@ -34,6 +36,26 @@ async function listEmailTitles(user: ApiUser) {
   return stack.mail
     .listEmails(user.email)
     .flatMap(({ subject }) => /^(.*): Brand identity$/.exec(subject)?.[1] ?? []);
+}
+
+/** Returns the recipient of an email that the SMTP server has received and will never answer. */
+async function startStalledEmail() {
+  const { client, provider, agreement } = await createDraftAgreement(stack);
+  const selectFault = vi.fn<() => MailFault | null>().mockReturnValueOnce('timeout').mockReturnValue(null);
+  stack.mail.selectFault = selectFault;
+  await provider.acceptAgreement(agreement);
+  await expect.poll(() => selectFault).toHaveBeenCalled();
+  return client;
+}
+
+async function runDuringDatabaseOutage(action: () => Promise<unknown>) {
+  const connection = await stack.database.connect();
+  const databaseName = new URL(stack.environment.DATABASE_URL!).pathname.slice(1);
+  await connection.query(`ALTER DATABASE ${databaseName} CONNECTION LIMIT 0`);
+  await connection.query(DROP_CONNECTIONS_SQL);
+  await action();
+  await connection.query(`ALTER DATABASE ${databaseName} CONNECTION LIMIT -1`);
+  connection.release();
 }
 
 describe('notifications', () => {
@@ -153,18 +175,25 @@ describe('notification emails', () => {
     expect(await listEmailTitles(client)).toEqual(['Agreement accepted']);
   });
 
+  it('keeps sending after the database was unreachable when a job ended', async () => {
+    await startStalledEmail();
+    const { outputLines } = stack.server;
+    const firstLineIndex = outputLines.length;
+    await runDuringDatabaseOutage(() =>
+      waitUntil('the email times out', () =>
+        outputLines.slice(firstLineIndex).some((line) => line.includes('Failed task')),
+      ),
+    );
+
+    const { client } = await createAcceptedAgreement(stack);
+
+    expect((await waitForEmail(stack, client, 'Agreement accepted')).text).toContain('Fund it');
+  });
+
   it('sends an email whose process was killed while sending it', async () => {
-    const { client, provider, agreement } = await createDraftAgreement(stack);
-    let isSending = false;
-    stack.mail.selectFault = () => {
-      isSending = true;
-      return 'timeout';
-    };
-    await provider.acceptAgreement(agreement);
-    await waitUntil('the SMTP server has the email', () => isSending);
+    const client = await startStalledEmail();
 
     await stack.server.stop('SIGKILL');
-    stack.mail.selectFault = () => null;
     await stack.server.start();
 
     expect((await waitForEmail(stack, client, 'Agreement accepted')).text).toContain('Fund it');

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerProcess, TestStack } from '@tramo/dev-stack';
 import fc from 'fast-check';
+import { DROP_CONNECTIONS_SQL } from '../api/support/drop-connections.ts';
 
 const PROCESS_FAULT_INTERVAL_MS = 3_000;
 
@@ -66,9 +67,7 @@ export class FaultInjector {
   }
 
   private async dropDatabaseConnections() {
-    await this.stack.database.query(`
-      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
+    await this.stack.database.query(DROP_CONNECTIONS_SQL);
     this.countFault('database connections dropped');
   }
 

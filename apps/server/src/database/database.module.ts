@@ -1,5 +1,6 @@
 import { Global, Logger, Module } from '@nestjs/common';
 import { TypeOrmModule, type TypeOrmModuleOptions } from '@nestjs/typeorm';
+import type { ClientBase } from 'pg';
 import type { DataSourceOptions } from 'typeorm';
 import { CONFIG } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
@@ -17,6 +18,9 @@ function createOptions(config: Config): TypeOrmModuleOptions {
     poolSize: config.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     poolErrorHandler: (error: Error) => logger.warn(`Idle connection lost: ${error.message}`),
+    // TypeORM listens for errors one microtask after it takes a connection from the pool. Without a
+    // permanent listener, a connection that is lost in between ends the process.
+    extra: { onConnect: (client: ClientBase) => client.on('error', (error) => logger.debug(error.message)) },
     autoLoadEntities: true,
     toRetry: () => false,
   };

@@ -1,5 +1,5 @@
-import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { run, runMigrations, type Runner, Logger as WorkerLogger } from 'graphile-worker';
+import { type BeforeApplicationShutdown, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { run, runMigrations, type Runner, type RunnerOptions, Logger as WorkerLogger } from 'graphile-worker';
 import { EntityManager } from 'typeorm';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
@@ -17,7 +17,7 @@ const RECOVERY_INTERVAL_MS = 5_000;
 
 /** Delivers emails at least once, as graphile-worker jobs. */
 @Injectable()
-export class MailQueueService implements OnModuleInit, OnModuleDestroy {
+export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown {
   private readonly logger = new Logger(MailQueueService.name);
   private runner: Runner | undefined;
 
@@ -29,19 +29,11 @@ export class MailQueueService implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   async onModuleInit(): Promise<void> {
-    const options = { connectionString: this.config.DATABASE_URL, logger: this.createWorkerLogger() };
     await this.manager.transaction(async (transaction) => {
       await acquireTransactionLock(transaction, 'mail-queue-migrations');
-      await runMigrations(options);
+      await runMigrations(this.getWorkerOptions());
     });
-    this.runner = await run({
-      ...options,
-      concurrency: CONCURRENCY,
-      maxPoolSize: CONCURRENCY,
-      noHandleSignals: true,
-      parsedCronItems: [],
-      taskList: { [JOB_NAME]: (payload) => this.mail.sendMail(payload as Mail) },
-    });
+    this.tasks.register({ name: 'mail-worker', isPerProcess: true, run: () => this.startWorkerIfStopped() });
     this.tasks.register({
       name: 'mail-recovery',
       intervalMs: RECOVERY_INTERVAL_MS,
@@ -49,7 +41,8 @@ export class MailQueueService implements OnModuleInit, OnModuleDestroy {
     });
   }
 
-  async onModuleDestroy(): Promise<void> {
+  /** Runs after the tasks have stopped, so none of them restarts the worker. */
+  async beforeApplicationShutdown(): Promise<void> {
     await this.runner?.stop();
   }
 
@@ -61,6 +54,13 @@ export class MailQueueService implements OnModuleInit, OnModuleDestroy {
     );
   }
 
+  /** graphile-worker stops when it cannot store a job's result, as during a database outage. */
+  private async startWorkerIfStopped(): Promise<void> {
+    if (this.runner) return;
+    this.runner = await run(this.getWorkerOptions());
+    this.runner.events.once('stop', () => (this.runner = undefined));
+  }
+
   /** graphile-worker itself waits 4 hours, which is a sixth of the shortest review period. */
   private async unlockAbandonedJobs(): Promise<void> {
     await this.manager.query(
@@ -70,9 +70,19 @@ export class MailQueueService implements OnModuleInit, OnModuleDestroy {
     );
   }
 
-  private createWorkerLogger(): WorkerLogger {
-    return new WorkerLogger(() => (level, message) => {
-      if (['error', 'warning'].includes(level)) this.logger.warn(message);
-    });
+  private getWorkerOptions(): RunnerOptions {
+    return {
+      connectionString: this.config.DATABASE_URL,
+      concurrency: CONCURRENCY,
+      maxPoolSize: CONCURRENCY,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      taskList: { [JOB_NAME]: (payload) => this.mail.sendMail(payload as Mail) },
+      // Without batching, a database error while a job's result is stored is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      logger: new WorkerLogger(() => (level, message) => {
+        if (['error', 'warning'].includes(level)) this.logger.warn(message);
+      }),
+    };
   }
 }
