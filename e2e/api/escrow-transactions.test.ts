@@ -1,11 +1,7 @@
 import {
-  type ApiUser,
-  createAcceptedAgreement,
   createDeliveredAgreement,
   createDisputedAgreement,
-  createDraftAgreement,
   createFundedAgreement,
-  EURC,
   getMilestone,
   readBody,
   type Scenario,
@@ -15,9 +11,9 @@ import {
   XLM,
 } from '@tramo/dev-stack';
 import { addGracePeriod } from '@tramo/domain';
-import type { Agreement } from '@tramo/domain/schemas';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { emptyFeeAccount, FEE_ACCOUNT, trackBalance } from './support/balances.ts';
+import { emptyFeeAccount, FEE_ACCOUNT, removeUsdcTrustline, trackBalance } from './support/balances.ts';
+import { waitForNotification } from './support/notifications.ts';
 
 // Without auto-release, advancing time starts no operator transaction that a fault could hit instead.
 const TERMS = { autoRelease: false };
@@ -32,10 +28,6 @@ afterEach(() => {
   stack.network.setSurgeFee(null);
 });
 afterAll(() => stack.stop());
-
-async function prepareFunding(user: ApiUser, agreement: Agreement) {
-  return (await user.http.post('/tx/prepare', { type: 'fund', agreementId: agreement.id })).data;
-}
 
 describe.each([
   ['XLM', XLM],
@@ -59,97 +51,6 @@ describe.each([
     await client.performAction('approve', agreement);
 
     expect([getPayout(), getClientCost()]).toEqual(['10', '0']);
-  });
-});
-
-describe('funding', () => {
-  it('locks 20 milestones for no more than the quoted network fee', async () => {
-    const milestones = Array.from({ length: 20 }, () => ({ amount: '1' }));
-    const { client, agreement } = await createAcceptedAgreement(stack, {
-      ...TERMS,
-      assetId: USDC,
-      milestones,
-    });
-    const getChange = trackBalance(stack, client.publicKey, XLM);
-    const deposit = await client.signFunding(agreement);
-
-    await client.confirmTransaction(deposit);
-
-    expect(-Number(getChange())).toBeLessThanOrEqual(Number(deposit.quote.networkFee));
-  });
-
-  it('needs more than 26 XLM for 25 plus the fee', async () => {
-    const client = await stack.createUser({ xlm: '26' });
-    const { agreement } = await createAcceptedAgreement(stack, { client });
-
-    expect((await prepareFunding(client, agreement)).message).toMatch(/^Insufficient balance/);
-  });
-
-  it('needs XLM for the network fee of a USDC deposit', async () => {
-    const client = await stack.createUser({ xlm: '1.5', usdc: '100' });
-    const { agreement } = await createAcceptedAgreement(stack, { client, assetId: USDC });
-
-    expect((await prepareFunding(client, agreement)).message).toMatch(/XLM for the network/);
-  });
-
-  it('is only for the client', async () => {
-    const { provider, agreement } = await createAcceptedAgreement(stack);
-
-    expect((await prepareFunding(provider, agreement)).statusCode).toBe(403);
-    expect((await prepareFunding(await stack.createUser(), agreement)).statusCode).toBe(404);
-  });
-
-  it.each([
-    ['a draft', createDraftAgreement, 'has to accept'],
-    ['a funded agreement', createFundedAgreement, 'already funded'],
-  ])('is refused for %s', async (_description, createScenario, expectedText) => {
-    const { client, agreement } = await createScenario(stack, TERMS);
-
-    expect(await prepareFunding(client, agreement)).toMatchObject({
-      statusCode: 409,
-      message: expect.stringContaining(expectedText),
-    });
-  });
-
-  it.each(['client', 'provider'] as const)('checks availability again for the %s', async (role) => {
-    const parties = {
-      client: await stack.createUser({ eurc: '100' }),
-      provider: await stack.createUser({ eurc: '0' }),
-    };
-    const { agreement } = await createAcceptedAgreement(stack, { ...parties, assetId: EURC });
-
-    await readBody(parties[role].http.patch('/profile', { country: 'MX' }));
-
-    expect(await prepareFunding(parties.client, agreement)).toMatchObject({
-      statusCode: 403,
-      code: 'not_available',
-    });
-  });
-
-  it('returns to Accepted when the deposit fails, and can be repeated', async () => {
-    const { client, agreement } = await createAcceptedAgreement(stack, TERMS);
-    const deposit = await client.signFunding(agreement);
-    stack.network.failNextTransaction();
-
-    await client.submitTransaction(deposit);
-
-    expect((await client.waitForTransaction(deposit.hash)).status).toBe('failed');
-    expect((await client.getAgreement(agreement.id)).status).toBe('Accepted');
-    expect((await client.fundAgreement(agreement)).status).toBe('Protected');
-  });
-
-  it('is Funding while a dropped deposit is valid, and Accepted once it expires', async () => {
-    const { client, agreement } = await createAcceptedAgreement(stack, TERMS);
-    const deposit = await client.signFunding(agreement);
-    stack.network.dropNextTransaction();
-    await client.submitTransaction(deposit);
-    stack.network.closeLedger();
-    expect((await client.getAgreement(agreement.id)).status).toBe('Funding');
-
-    stack.network.advanceTimeTo(new Date((deposit.parameters.expiresAt + 1) * 1000));
-
-    expect((await client.waitForTransaction(deposit.hash)).failure?.code).toBe('expired');
-    expect((await client.getAgreement(agreement.id)).status).toBe('Accepted');
   });
 });
 
@@ -215,20 +116,29 @@ describe('a payout', () => {
     expect(getPayout()).toBe('10');
   });
 
-  it('says that the provider cannot receive it, and is paid once they can', async () => {
+  it('tells both parties that the provider removed the trustline, and is paid once it is back', async () => {
     const { client, provider, agreement } = await createDeliveredAgreement(stack, {
       ...TERMS,
       assetId: USDC,
     });
-    stack.network.setAuthorized(provider.publicKey, USDC, false);
-    await expect(client.signMilestoneAction('approve', agreement)).rejects.toThrow(
-      /provider’s wallet.*frozen/,
-    );
+    await removeUsdcTrustline(stack, provider);
+    await expect(client.signMilestoneAction('approve', agreement)).rejects.toThrow('USDC has to be added');
+    expect((await waitForNotification(provider, 'approvalBlocked')).body).toContain('USDC');
 
-    stack.network.setAuthorized(provider.publicKey, USDC, true);
+    // USDC is not offered in Japan, which must not affect a funded agreement.
+    await readBody(provider.http.patch('/profile', { country: 'JP' }));
+    await provider.confirmTransaction(await provider.signAssetSetup('addAsset', USDC));
     await client.performAction('approve', agreement);
 
     expect(stack.network.getBalance(provider.publicKey, USDC)).toBe(100_000_000n);
+  });
+
+  it('is refused with the reason while the issuer has frozen the escrow', async () => {
+    const { client, agreement } = await createDeliveredAgreement(stack, { ...TERMS, assetId: USDC });
+
+    stack.network.setAuthorized(agreement.contractId!, USDC, false);
+
+    await expect(client.signMilestoneAction('approve', agreement)).rejects.toThrow('issuer has frozen');
   });
 
   it('has one outcome when an approval and a refund meet in one ledger', async () => {
@@ -262,6 +172,25 @@ describe('a payout', () => {
   });
 });
 
+describe('an agreement too small for an operator fee', () => {
+  it('costs its client more than the operator pays for all of its calls', async () => {
+    const client = await stack.createUser();
+    const [getClientChange, getOperatorChange] = [
+      trackBalance(stack, client.publicKey),
+      trackBalance(stack, FEE_ACCOUNT),
+    ];
+    const { agreement } = await createDisputedAgreement(stack, {
+      ...TERMS,
+      client,
+      milestones: [{ amount: '0.0000001' }],
+    });
+
+    await client.performAction('approve', agreement);
+
+    expect(-Number(getClientChange())).toBeGreaterThan(-10 * Number(getOperatorChange()));
+  });
+});
+
 describe('an empty fee account', () => {
   it('makes the user pay the quoted network fee', async () => {
     const { client, agreement } = await createDeliveredAgreement(stack, TERMS);
@@ -281,8 +210,9 @@ describe('an empty fee account', () => {
     const approval = await client.signMilestoneAction('approve', agreement);
     emptyFeeAccount(stack);
 
-    const { failure } = await client.submitTransaction(approval);
+    await client.submitTransaction(approval);
 
+    const { failure } = await client.waitForTransaction(approval.hash);
     expect([failure?.code, getChange()]).toEqual(['fee_account_empty', '0']);
   });
 

@@ -1,8 +1,6 @@
-import { Asset, Keypair, Operation } from '@stellar/stellar-sdk';
 import {
   type ApiUser,
   createAcceptedAgreement,
-  DEV_KEYS,
   readBody,
   type ScenarioOptions,
   startTestStack,
@@ -11,10 +9,8 @@ import {
   XLM,
 } from '@tramo/dev-stack';
 import type { Account } from '@tramo/domain/schemas';
-import { deriveSeed } from '@tramo/stellar';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { emptyFeeAccount, trackBalance } from './support/balances.ts';
-import { SdkClient } from './support/sdk-client.ts';
+import { emptyFeeAccount, removeUsdcTrustline, trackBalance } from './support/balances.ts';
 
 const DAY_SECONDS = 86_400;
 const REFUSAL = 'provider_cannot_receive';
@@ -142,14 +138,7 @@ describe('sponsorship limits', () => {
   it('sponsor a key once', async () => {
     const { client, provider } = await fundEmptyProvider({ provider: await stack.createUser({ xlm: '5' }) });
     await activateWallet(provider);
-    const removal = Operation.changeTrust({
-      asset: new Asset('USDC', DEV_KEYS.issuer.publicKey()),
-      limit: '0',
-    });
-    await new SdkClient(stack.network).submitOperations(
-      Keypair.fromRawEd25519Seed(deriveSeed(provider.mnemonic)),
-      [removal],
-    );
+    await removeUsdcTrustline(stack, provider);
 
     await expect(fundEmptyProvider({ client, provider })).rejects.toThrow(REFUSAL);
     await expect(activateWallet(provider)).rejects.toThrow('not_sponsored');

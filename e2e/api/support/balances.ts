@@ -1,6 +1,9 @@
-import { NETWORK_SETTINGS, type TestStack, XLM } from '@tramo/dev-stack';
+import { Asset, Operation } from '@stellar/stellar-sdk';
+import { type ApiUser, DEV_KEYS, NETWORK_SETTINGS, type TestStack, XLM } from '@tramo/dev-stack';
 import { toDecimal } from '@tramo/domain';
 import { onTestFinished } from 'vitest';
+import { getSdkKeypair } from './direct-calls.ts';
+import { SdkClient } from './sdk-client.ts';
 
 export const FEE_ACCOUNT = NETWORK_SETTINGS.feeAccount;
 
@@ -11,6 +14,14 @@ export function trackBalance(stack: TestStack, address: string, assetId = XLM) {
     const change = stack.network.getBalance(address, assetId) - initialBalance;
     return change < 0n ? `-${toDecimal(-change)}` : toDecimal(change);
   };
+}
+
+export async function removeUsdcTrustline(stack: TestStack, user: ApiUser) {
+  const removal = Operation.changeTrust({
+    asset: new Asset('USDC', DEV_KEYS.issuer.publicKey()),
+    limit: '0',
+  });
+  await new SdkClient(stack.network).submitOperations(getSdkKeypair(user), [removal]);
 }
 
 /** Leaves the fee account without spendable XLM until the current test ends. */

@@ -23,6 +23,9 @@ const CODES_BY_RESULT: Record<string, FailureCode> = {
   invokeHostFunctionTrapped: 'contract_rejected',
 };
 
+/** In a fee bump, the fee and any new reserve are the fee account's, not the user's. */
+const FEE_ACCOUNT_RESULTS = ['txInsufficientBalance', 'createAccountLowReserve', 'changeTrustLowReserve'];
+
 /** Errors of the Stellar Asset Contract, which a failed transfer passes through the escrow contract. */
 const CODES_BY_ASSET_ERROR: Record<number, FailureCode> = {
   6: 'recipient_inactive',
@@ -42,9 +45,9 @@ function listResultNames(result: xdr.TransactionResultResult | xdr.InnerTransact
 }
 
 export function classifyResult({ result }: xdr.TransactionResult, isFeeBump: boolean): FailureCode {
-  // The outer result of a fee bump concerns the fee account, not the user's.
-  if (isFeeBump && CODES_BY_RESULT[result.type] === 'insufficient_balance') return 'fee_account_empty';
-  const [code = 'unknown'] = listResultNames(result).flatMap((name) => CODES_BY_RESULT[name] ?? []);
+  const names = listResultNames(result);
+  if (isFeeBump && names.some((name) => FEE_ACCOUNT_RESULTS.includes(name))) return 'fee_account_empty';
+  const [code = 'unknown'] = names.flatMap((name) => CODES_BY_RESULT[name] ?? []);
   return code;
 }
 

@@ -26,7 +26,7 @@ export const IS_IN_PROGRESS_SQL = `(transactions.status = 'Pending' OR (transact
 @Index('transactions_confirmed_signer_idx', ['signer', 'ledger'], { where: `status = 'Confirmed'` })
 @Index('transactions_prepared_idx', ['expiresAt'], { where: `status = 'Prepared'` })
 @Index('transactions_covered_idx', ['submittedAt'], { where: `fee_payer = 'operator'` })
-@Index('transactions_agreement_idx', ['agreementId'], { where: 'agreement_id IS NOT NULL' })
+@Index('transactions_agreement_idx', { synchronize: false })
 export class TransactionEntity {
   /** The hash that the signer signs; for a fee bump, the inner hash. */
   @PrimaryColumn('text')
@@ -99,9 +99,9 @@ export class TransactionEntity {
   @Column('text', { nullable: true })
   signedEnvelope: string | null;
 
-  /** Incremented before each `sendTransaction` call. */
+  /** Incremented before each `sendTransaction` call, and decremented when that call returns ERROR. */
   @Column('integer', { default: 0 })
-  sendCount: number;
+  unrejectedSendCount: number;
 
   /** The ledger that applied the transaction. */
   @Column('integer', { nullable: true })

@@ -90,7 +90,7 @@ function encodeExtension(plan: TransactionPlan, sorobanData: string | null): Uin
 
 /**
  * Builds the operations and the authorization tree from `plan` alone. `parameters` comes from the server and
- * is not trusted: it can make the transaction fail, but cannot change what a signature authorizes.
+ * is not trusted: it can make the transaction fail or apply late, but cannot change what a signature authorizes.
  */
 export function buildTransaction(
   plan: TransactionPlan,

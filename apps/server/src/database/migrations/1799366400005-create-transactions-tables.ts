@@ -24,7 +24,7 @@ export class CreateTransactionsTables1799366400005 implements MigrationInterface
         fee_charged numeric,
         envelope text NOT NULL,
         signed_envelope text,
-        send_count integer NOT NULL DEFAULT 0,
+        unrejected_send_count integer NOT NULL DEFAULT 0,
         ledger integer,
         failure_code text,
         created_at timestamptz(3) NOT NULL,
@@ -40,7 +40,8 @@ export class CreateTransactionsTables1799366400005 implements MigrationInterface
         WHERE status = 'Confirmed';
       CREATE INDEX transactions_prepared_idx ON transactions (expires_at) WHERE status = 'Prepared';
       CREATE INDEX transactions_covered_idx ON transactions (submitted_at) WHERE fee_payer = 'operator';
-      CREATE INDEX transactions_agreement_idx ON transactions (agreement_id) WHERE agreement_id IS NOT NULL;
+      CREATE INDEX transactions_agreement_idx ON transactions (agreement_id)
+        INCLUDE (status, ledger, type, milestone_id) WHERE agreement_id IS NOT NULL;
 
       CREATE TABLE operator_jobs (
         id bigserial PRIMARY KEY,

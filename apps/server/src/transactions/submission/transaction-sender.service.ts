@@ -32,7 +32,8 @@ export class TransactionSenderService {
     const [[pending]] = await this.manager.query<
       [(Pick<TransactionEntity, 'type' | 'feePayer'> & { envelope: string })[]]
     >(
-      `UPDATE transactions SET send_count = send_count + 1 WHERE hash = $1 AND status = 'Pending'
+      `UPDATE transactions SET unrejected_send_count = unrejected_send_count + 1
+       WHERE hash = $1 AND status = 'Pending'
        RETURNING type, fee_payer AS "feePayer", signed_envelope AS envelope`,
       [hash],
     );
@@ -40,14 +41,15 @@ export class TransactionSenderService {
     const { errorResult } = await this.rpc.sendTransaction(pending.envelope);
     if (!errorResult) return;
 
+    await this.manager.decrement(TransactionEntity, { hash }, 'unrejectedSendCount', 1);
     const lookup = await this.rpc.getTransaction(hash);
     if (lookup.status !== 'NOT_FOUND') return;
     const failureCode = classifyResult(errorResult, pending.feePayer === 'operator');
-    // A rejection is final only for the sole attempt: the bytes of another one may be in a validator's queue.
+    // A rejection is final only if every attempt got one: any other may be in a validator's queue.
     await this.storeOutcome(
       { hash, type: pending.type },
       { failureCode, feeCharged: 0n, finishedAt: lookup.latest.closeTime },
-      { sendCount: 1 },
+      { unrejectedSendCount: 0 },
     );
   }
 

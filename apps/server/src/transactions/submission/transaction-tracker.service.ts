@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { addDays } from '@tramo/domain';
+import { HOUR_MS } from '@tramo/domain';
 import pMap from 'p-map';
+import { Gauge } from 'prom-client';
 import { EntityManager, LessThan } from 'typeorm';
 import { InjectConfig } from '../../config/config.module.ts';
 import type { Config } from '../../config/config.ts';
@@ -29,6 +30,12 @@ export class TransactionTrackerService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    const pendingCount: Gauge = new Gauge({
+      name: 'tramo_pending_transactions',
+      help: 'Submitted transactions without an outcome.',
+      collect: async () =>
+        pendingCount.set(await this.manager.countBy(TransactionEntity, { status: 'Pending' })),
+    });
     this.tasks.register({ name: 'transaction-tracker', run: () => this.checkPendingTransactions() });
     this.tasks.register({
       name: 'transaction-cleanup',
@@ -55,9 +62,10 @@ export class TransactionTrackerService implements OnModuleInit {
     this.lastCheckedLedger = latest.sequence;
   }
 
-  /** The day of delay lets an app that submits late learn that its transaction expired. */
+  /** The hour of delay lets an app that submits late learn that its transaction expired. */
   private async deleteUnsignedTransactions(): Promise<void> {
-    const expiresAt = LessThan(addDays(await this.clock.fetchTime(), -1));
+    const now = await this.clock.fetchTime();
+    const expiresAt = LessThan(new Date(now.getTime() - HOUR_MS));
     await this.manager.delete(TransactionEntity, { status: 'Prepared', expiresAt });
   }
 }
