@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { fetchJson } from './client.ts';
 
 interface Page<Item> {
@@ -18,6 +18,8 @@ export function usePagedQuery<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
-    refetchInterval,
+    placeholderData: keepPreviousData,
+    // Polling without data would keep replacing the error state with the loading state.
+    refetchInterval: ({ state }) => state.data && refetchInterval,
   });
 }

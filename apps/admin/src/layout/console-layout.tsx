@@ -11,7 +11,9 @@ export function ConsoleLayout(): ReactNode {
   if (!isSignedIn) return <SignInPage />;
   return (
     <div className={styles.layout}>
-      <Sidebar />
+      <div className={styles.sidebarColumn}>
+        <Sidebar />
+      </div>
       <main id="content" tabIndex={-1} className={styles.content}>
         <Outlet />
       </main>

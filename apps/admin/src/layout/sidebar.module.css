@@ -6,7 +6,6 @@
   height: 100dvh;
   padding: 14px;
   overflow-y: auto;
-  background: var(--card);
 }
 .skipLink {
   position: fixed;
@@ -71,15 +70,31 @@
     padding: 8px;
   }
   .logo {
-    padding: 8px 12px;
+    padding: 8px;
   }
   .navigation {
-    flex-flow: row wrap;
+    display: grid;
+    grid-template-columns: repeat(6, 1fr);
   }
   .link {
-    gap: 6px;
+    position: relative;
+    flex-direction: column;
+    justify-content: center;
+    gap: 3px;
+    padding: 6px 4px;
+    font: var(--font-pill);
+  }
+  .count {
+    position: absolute;
+    top: 7px;
+    left: calc(50% + 14px);
   }
   .sidebar .account {
     justify-content: end;
+  }
+}
+@media (width < 660px) {
+  .navigation {
+    grid-template-columns: repeat(3, 1fr);
   }
 }

@@ -106,6 +106,3 @@
 .legend {
   margin-bottom: 6px;
 }
-.chips {
-  --search-width: 180px;
-}

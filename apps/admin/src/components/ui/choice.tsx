@@ -77,7 +77,7 @@ export function ChipGroup({ label, hint, error, children }: FieldProps & { child
       <Text as="legend" variant="caption" className={styles.legend}>
         {label}
       </Text>
-      <Row gap="small" canWrap className={styles.chips}>
+      <Row gap="small" canWrap>
         {children}
       </Row>
       <FieldMessage hint={hint} error={error} />

@@ -59,7 +59,7 @@
 }
 .search {
   display: flex;
-  flex: 1 1 var(--search-width, 96px);
+  flex: 1 1 var(--search-width, 220px);
   align-items: center;
   gap: 8px;
   min-width: 0;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from './layout.tsx';
+import styles from './page.module.css';
 import { Text } from './text.tsx';
 
 interface PageProps {
@@ -13,7 +14,7 @@ export function Page({ title, description, action, children }: PageProps): React
   return (
     <Stack>
       <title>{`${title} · Tramo console`}</title>
-      <Row isJustified canWrap>
+      <Row isJustified canWrap className={description && styles.describedHeader}>
         <Stack gap="none">
           <Text as="h1" variant="pageTitle">
             {title}

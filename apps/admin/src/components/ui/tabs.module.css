@@ -1,13 +1,15 @@
 .tabs {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: clamp(4px, 4vw - 9px, 8px);
 }
 .tab {
   display: flex;
   align-items: center;
+  justify-content: center;
+  min-width: 60px;
   height: var(--target-size);
-  padding: 0 16px;
+  padding: 0 clamp(6px, 10vw - 26px, 16px);
   border-radius: var(--radius-full);
   background: var(--card);
   font: var(--font-label);

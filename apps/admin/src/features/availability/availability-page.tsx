@@ -8,7 +8,7 @@ import { formatCount } from '../../format.ts';
 import styles from './availability-page.module.css';
 import { useAvailabilityQuery } from './queries.ts';
 import { ReviewChangesDialog } from './review-changes-dialog.tsx';
-import { type DraftChange, listDraftChanges, type RuleDraft, type RuleEdit } from './rule-draft.ts';
+import { listDraftChanges, type RuleDraft, type RuleEdit } from './rule-draft.ts';
 
 const TABS = [
   { path: 'assets', label: 'Assets' },
@@ -17,31 +17,9 @@ const TABS = [
   { path: 'preview', label: 'Preview' },
 ];
 
-function SaveBar({ changes, onReset }: { changes: DraftChange[]; onReset: () => void }): ReactNode {
-  const [isReviewing, setIsReviewing] = useState(false);
-  return (
-    <>
-      <Row as="section" aria-label="Unsaved changes" gap="small" canWrap className={styles.saveBar}>
-        <Text role="status" variant="rowTitle">
-          {formatCount(changes.length, 'rule')} changed
-        </Text>
-        <Button variant="secondary" size="compact" onClick={onReset}>
-          Discard
-        </Button>
-        <Button size="compact" onClick={() => setIsReviewing(true)}>
-          Review changes
-        </Button>
-      </Row>
-      <UnsavedChangesGuard allowedPathPrefix="/console/availability" />
-      {isReviewing && (
-        <ReviewChangesDialog changes={changes} onSaved={onReset} onClose={() => setIsReviewing(false)} />
-      )}
-    </>
-  );
-}
-
 function RuleEditor({ storedRules }: { storedRules: AvailabilityRules }): ReactNode {
   const [edits, setEdits] = useState<RuleEdit[]>([]);
+  const [isReviewing, setIsReviewing] = useState(false);
   const changes = listDraftChanges(storedRules, edits);
   const draft: RuleDraft = {
     rules: applyRuleChanges(storedRules, changes),
@@ -52,7 +30,29 @@ function RuleEditor({ storedRules }: { storedRules: AvailabilityRules }): ReactN
   // The bar precedes the tables in the DOM, so that the keyboard reaches it without passing every checkbox.
   return (
     <Stack className={styles.editor}>
-      {changes.length > 0 && <SaveBar changes={changes} onReset={() => setEdits([])} />}
+      {changes.length > 0 && (
+        <Row as="section" aria-label="Unsaved changes" gap="small" canWrap className={styles.saveBar}>
+          <Text role="status" variant="rowTitle">
+            {formatCount(changes.length, 'rule')} changed
+          </Text>
+          <Row gap="small">
+            <Button variant="secondary" size="compact" onClick={() => setEdits([])}>
+              Discard
+            </Button>
+            <Button size="compact" onClick={() => setIsReviewing(true)}>
+              Review changes
+            </Button>
+          </Row>
+        </Row>
+      )}
+      {changes.length > 0 && <UnsavedChangesGuard allowedPathPrefix="/availability" />}
+      {isReviewing && (
+        <ReviewChangesDialog
+          changes={changes}
+          onSaved={() => setEdits([])}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
       <Outlet context={draft} />
     </Stack>
   );

@@ -35,6 +35,7 @@ export function useRuleImpactQuery(changes: RuleChange[]): UseQueryResult<RuleIm
   return useQuery({
     queryKey: [path, changes],
     queryFn: async () => (await api.post<RuleImpact>(path, { changes })).data,
+    enabled: changes.length > 0,
     gcTime: 0,
   });
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getSubjectId, getSubjectName, PLATFORM_NAMES, type Platform } from '@tramo/domain';
 import type { RuleImpact } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
-import { IoPeopleOutline } from 'react-icons/io5';
+import { IoCheckmarkCircle, IoPeopleOutline } from 'react-icons/io5';
 import { api } from '../../api/client.ts';
 import { ErrorNotice } from '../../components/error-notice.tsx';
 import { QueryContent } from '../../components/query-content.tsx';
@@ -73,6 +73,20 @@ export function ReviewChangesDialog({ changes, onSaved, onClose }: ReviewChanges
   const enablesAsset = changes.some(
     ({ subject, rule, expectedRule }) => 'assetId' in subject && rule.enabled && !expectedRule.enabled,
   );
+
+  // After a save, the stored rules equal the draft.
+  if (changes.length === 0) {
+    return (
+      <Dialog title="Changes saved" onClose={onClose}>
+        <Notice role="status" tone="success" icon={IoCheckmarkCircle} title="The new rules apply now">
+          The app shows them the next time it refreshes.
+        </Notice>
+        <Button autoFocus onClick={onClose}>
+          Done
+        </Button>
+      </Dialog>
+    );
+  }
 
   return (
     <Dialog title="Review changes" onClose={onClose}>

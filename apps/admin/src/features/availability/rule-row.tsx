@@ -44,7 +44,10 @@ export function RuleRow({
         return (
           <td
             key={subjectId}
-            className={clsx(isChecked(rule) !== isChecked(storedRule) && styles.changed)}
+            className={clsx(
+              isChecked(rule) !== isChecked(storedRule) && styles.changed,
+              !rule.enabled && styles.inactive,
+            )}
             onKeyDown={moveCellFocus}
           >
             <Control

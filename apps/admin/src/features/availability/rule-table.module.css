@@ -1,10 +1,10 @@
 .rules {
-  max-height: max(420px, 100dvh - 190px);
+  max-height: max(420px, 100dvh - 112px);
   /* Keeps a focused cell clear of the sticky header row and column. */
   scroll-padding: 72px 0 16px 160px;
   & :is(th, td) {
     height: 46px;
-    padding-block: 0;
+    padding-block: 2px;
     background: var(--card);
   }
   & :is(td, thead th + th) {
@@ -40,6 +40,9 @@
   }
   & :is(.bulkRow tr, tbody tr:hover) > * {
     background: var(--inset);
+  }
+  & .inactive input {
+    filter: grayscale(1);
   }
   & tbody tr td.changed {
     background: var(--warning-tint);

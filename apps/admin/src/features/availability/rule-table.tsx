@@ -14,7 +14,7 @@ function SwitchRows({ columns }: { columns: SubjectRule[] }): ReactNode {
     <tbody>
       <RuleRow
         label="Enabled"
-        caption="Off overrides every row below"
+        caption="Global switch"
         control={Switch}
         columns={columns}
         isChecked={(rule) => rule.enabled}

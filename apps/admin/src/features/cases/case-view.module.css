@@ -8,6 +8,7 @@
   grid-area: evidence;
 }
 .decision {
+  --card-padding: 20px;
   grid-area: decision;
 }
 .timeline {

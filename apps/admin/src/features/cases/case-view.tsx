@@ -1,6 +1,6 @@
-import { toEpochMs } from '@tramo/domain';
+import { isMilestoneSettled, toEpochMs } from '@tramo/domain';
 import type { CaseDetail, Milestone } from '@tramo/domain/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { IoChevronBack } from 'react-icons/io5';
 import { Link, useParams } from 'react-router';
 import { QueryContent } from '../../components/query-content.tsx';
@@ -9,7 +9,7 @@ import { formatDuration } from '../../format.ts';
 import { CaseTerms } from './case-terms.tsx';
 import styles from './case-view.module.css';
 import { DecisionPanel } from './decision-panel.tsx';
-import { useCaseQuery } from './queries.ts';
+import { refreshQueues, useCaseQuery } from './queries.ts';
 import { Statements } from './statements.tsx';
 import { Timeline } from './timeline.tsx';
 
@@ -27,11 +27,15 @@ function moveFocus(element: HTMLElement | null): void {
 
 function CaseContent({ detail }: { detail: CaseDetail }): ReactNode {
   const { agreement, milestone } = detail;
+  useEffect(() => {
+    if (isMilestoneSettled(milestone.status)) refreshQueues();
+  }, [milestone.status]);
+
   return (
     <article ref={moveFocus} tabIndex={-1} aria-label="Case" className={styles.case}>
       <Stack className={styles.evidence}>
         <Stack gap="none">
-          <Text as="h2" variant="pageTitle">
+          <Text as="h1" variant="pageTitle">
             <bdi>{milestone.title}</bdi>
           </Text>
           <Text variant="secondary">
@@ -39,7 +43,7 @@ function CaseContent({ detail }: { detail: CaseDetail }): ReactNode {
             {describeDelivery(milestone)}
           </Text>
         </Stack>
-        <Text as="h3" variant="section">
+        <Text as="h2" variant="section">
           Agreed
         </Text>
         <Card>
@@ -52,7 +56,7 @@ function CaseContent({ detail }: { detail: CaseDetail }): ReactNode {
         <CaseTerms detail={detail} />
       </Stack>
       <Stack className={styles.timeline}>
-        <Text as="h3" variant="section">
+        <Text as="h2" variant="section">
           Timeline
         </Text>
         <Timeline events={agreement.events} milestoneIndex={milestone.index} />

@@ -13,7 +13,7 @@ import {
 } from '../../components/ui/index.ts';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard.tsx';
 import { DecisionDialog } from './decision-dialog.tsx';
-import styles from './decision-panel.module.css';
+import styles from './decision-form.module.css';
 
 export function DecisionForm({ detail }: { detail: CaseDetail }): ReactNode {
   const failedDecision = detail.decision;

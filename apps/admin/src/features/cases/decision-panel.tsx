@@ -5,7 +5,6 @@ import { useNetworkTime } from '../../api/network-time.ts';
 import { Card, Figure, Notice, Stack, Text } from '../../components/ui/index.ts';
 import { formatDecimal } from '../../format.ts';
 import { DecisionForm } from './decision-form.tsx';
-import styles from './decision-panel.module.css';
 import { PendingDecision, Settlement } from './decision-status.tsx';
 
 function DecisionState({ detail }: { detail: CaseDetail }): ReactNode {
@@ -34,7 +33,7 @@ function DecisionState({ detail }: { detail: CaseDetail }): ReactNode {
 export function DecisionPanel({ detail }: { detail: CaseDetail }): ReactNode {
   const { agreement, milestone } = detail;
   return (
-    <Card as="section" aria-label="Decision" className={styles.panel}>
+    <Card as="section" aria-label="Decision">
       <Stack gap="none">
         <Text variant="caption">
           {isMilestoneSettled(milestone.status) ? 'Milestone amount' : 'Locked for this milestone'}

@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(68px, 1fr));
   gap: 8px;
+  margin-top: auto;
 }
 .tile {
   display: flex;

@@ -19,7 +19,9 @@ const PDF_OPTIONS = {
 };
 /** Each rendered page holds a canvas, and a small file can have thousands of pages. */
 const PAGE_BATCH_SIZE = 5;
-const PAGE_WIDTH = 820;
+const MAX_PAGE_WIDTH = 820;
+/** The horizontal margins and padding of the viewer in a narrow window. */
+const VIEWER_INSET = 96;
 
 const unreadableState = (
   <EmptyState role="alert" icon={IoDocumentTextOutline} title="This PDF can’t be shown">
@@ -49,7 +51,7 @@ export default function PdfPages({ blob }: { blob: Blob }): ReactNode {
             <Page
               key={pageIndex}
               pageIndex={pageIndex}
-              width={PAGE_WIDTH}
+              width={Math.min(MAX_PAGE_WIDTH, window.innerWidth - VIEWER_INSET)}
               loading={null}
               renderAnnotationLayer={false}
             />

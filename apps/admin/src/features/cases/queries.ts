@@ -1,18 +1,28 @@
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { CaseCounts, CaseDetail, CaseQueue, CaseSummary, StatementCheck } from '@tramo/domain/schemas';
 import { api, fetchJson } from '../../api/client.ts';
+import { queryClient } from '../../api/query-client.ts';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 
+const QUEUE_PATH = '/admin/cases';
+const COUNTS_PATH = '/admin/cases/counts';
 const REFRESH_INTERVAL_MS = 5000;
 const PENDING_REFRESH_INTERVAL_MS = 1000;
 
 export function useCaseCountsQuery(): UseQueryResult<CaseCounts> {
-  const path = '/admin/cases/counts';
-  return useQuery({ queryKey: [path], queryFn: () => fetchJson(path), refetchInterval: REFRESH_INTERVAL_MS });
+  return useQuery({
+    queryKey: [COUNTS_PATH],
+    queryFn: () => fetchJson(COUNTS_PATH),
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
 }
 
 export function useQueueQuery(queue: CaseQueue, search: string): UseInfiniteQueryResult<CaseSummary[]> {
-  return usePagedQuery('/admin/cases', { queue, search }, REFRESH_INTERVAL_MS);
+  return usePagedQuery(QUEUE_PATH, { queue, search }, REFRESH_INTERVAL_MS);
+}
+
+export function refreshQueues(): void {
+  for (const path of [QUEUE_PATH, COUNTS_PATH]) void queryClient.invalidateQueries({ queryKey: [path] });
 }
 
 export function useCaseQuery(milestoneId: string): UseQueryResult<CaseDetail> {
@@ -21,7 +31,8 @@ export function useCaseQuery(milestoneId: string): UseQueryResult<CaseDetail> {
     queryKey: [path],
     queryFn: () => fetchJson<CaseDetail>(path),
     refetchInterval: ({ state }) =>
-      state.data?.decision?.status === 'Pending' ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
+      state.data &&
+      (state.data.decision?.status === 'Pending' ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS),
   });
 }
 

@@ -1,3 +1,6 @@
+.queue {
+  --search-width: 112px;
+}
 .case {
   container: case / inline-size;
 }
@@ -6,7 +9,7 @@
 }
 
 @media (width >= 1100px) {
-  .page {
+  .columns {
     display: grid;
     grid-template-columns: 304px minmax(0, 1fr);
     align-items: start;

@@ -1,4 +1,5 @@
-import type { CaseQueue } from '@tramo/domain/schemas';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { CaseQueue, CaseSummary } from '@tramo/domain/schemas';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { IoCheckmarkDone, IoReaderOutline, IoSearchOutline } from 'react-icons/io5';
@@ -24,8 +25,13 @@ const EMPTY_TEXTS: Record<CaseQueue, { title: string; description: string }> = {
   resolved: { title: 'Nothing resolved yet', description: 'Decided and conceded cases are kept here.' },
 };
 
-function CaseList({ queue, search }: { queue: CaseQueue; search: string }): ReactNode {
-  const query = useQueueQuery(queue, search);
+interface CaseListProps {
+  queue: CaseQueue;
+  search: string;
+  query: UseInfiniteQueryResult<CaseSummary[]>;
+}
+
+function CaseList({ queue, search, query }: CaseListProps): ReactNode {
   const emptyState = search ? (
     <EmptyState icon={IoSearchOutline} title="No matching cases">
       Search by title, name, email, address or agreement code.
@@ -60,9 +66,11 @@ export function QueuePage({ queue }: { queue: CaseQueue }): ReactNode {
   const { milestoneId } = useParams();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
+  const query = useQueueQuery(queue, search);
+  const hasCaseColumn = Boolean(milestoneId || search || query.isPending || query.data?.length);
 
   return (
-    <div className={clsx(styles.page, milestoneId && styles.withCase)}>
+    <div className={clsx(hasCaseColumn && styles.columns, milestoneId && styles.withCase)}>
       <div className={styles.queue}>
         <Page title={queue === 'overdue' ? 'Overdue reviews' : 'Disputes'}>
           <Row gap="small" canWrap>
@@ -73,10 +81,10 @@ export function QueuePage({ queue }: { queue: CaseQueue }): ReactNode {
               onChange={(event) => setSearchText(event.target.value)}
             />
           </Row>
-          <CaseList queue={queue} search={search} />
+          <CaseList queue={queue} search={search} query={query} />
         </Page>
       </div>
-      <div className={styles.case}>
+      <div hidden={!hasCaseColumn} className={styles.case}>
         {milestoneId ? (
           <Outlet key={milestoneId} />
         ) : (

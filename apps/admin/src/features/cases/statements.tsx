@@ -12,7 +12,7 @@ import { useStatementChecksQuery } from './queries.ts';
 interface StatementEntry {
   role: Role;
   kind: 'delivery' | 'dispute' | 'statement';
-  /** null when the party called the contract directly, which carries no text. */
+  /** null when the party called the contract directly, or when the event was lost to RPC retention. */
   statement: Statement | null;
 }
 
@@ -60,21 +60,22 @@ function StatementCard({ role, kind, statement, author, isAltered }: StatementCa
           </Text>
         </>
       ) : (
-        <Text variant="secondary">Recorded directly on the network, without text or files.</Text>
+        <Text variant="secondary">It is recorded on the network, but Tramo has no text or files for it.</Text>
       )}
     </Card>
   );
 }
 
-function describeMissingResponse({ dispute, reviewEndsAt }: Milestone): string | null {
-  if (!dispute?.openedBy) {
-    return reviewEndsAt && `The client neither approved nor disputed by ${formatDateTime(reviewEndsAt)}.`;
+function describeMissingResponse({ status, dispute, reviewEndsAt }: Milestone): string | null {
+  if (status === 'Delivered') {
+    return reviewEndsAt && `The client has not answered. Review deadline: ${formatDateTime(reviewEndsAt)}.`;
   }
+  if (dispute?.status !== 'Open') return null;
+  if (!dispute.openedBy)
+    return 'The milestone is disputed on the network, but Tramo has no record of by whom or why.';
   const respondent = getOtherRole(dispute.openedBy);
   const hasResponded = dispute.statements.some(({ authorRole }) => authorRole === respondent);
-  return dispute.status === 'Open' && !hasResponded
-    ? `The ${respondent} has not answered the dispute yet.`
-    : null;
+  return hasResponded ? null : `The ${respondent} has not answered the dispute yet.`;
 }
 
 export function Statements({ detail: { agreement, milestone } }: { detail: CaseDetail }): ReactNode {

@@ -5,10 +5,22 @@ import type { ReactNode } from 'react';
 import { fetchJson } from '../../api/client.ts';
 import { CopyButton } from '../../components/copy-button.tsx';
 import { QueryContent } from '../../components/query-content.tsx';
-import { Card, DetailList, Figure, Grid, Notice, Page, Pill, Row, Text } from '../../components/ui/index.ts';
+import {
+  Card,
+  DetailList,
+  Figure,
+  Grid,
+  Notice,
+  Page,
+  Pill,
+  Row,
+  Stack,
+  Text,
+} from '../../components/ui/index.ts';
 import { formatNumber, shortenHash } from '../../format.ts';
 import { FailingPayouts } from './failing-payouts.tsx';
 import { describeContractCode, describeFeeAccount, describeIndexer, type Indicator } from './indicators.ts';
+import styles from './operations-page.module.css';
 
 const REPORT_PATH = '/admin/operations';
 const REFRESH_INTERVAL_MS = 5000;
@@ -50,27 +62,36 @@ function Report({ report }: { report: OperationsReport }): ReactNode {
           Check STELLAR_RPC_URL.
         </Notice>
       )}
-      <Text as="h2" variant="section">
-        Failing payouts
-      </Text>
-      <FailingPayouts report={report} />
-      <Text as="h2" variant="section">
-        Network
-      </Text>
-      <Card>
-        <DetailList
-          details={[
-            ['Passphrase', report.networkPassphrase],
-            ['Pending transactions', formatNumber(report.pendingTransactionCount)],
-            ['Fee account', <CopyButton value={feeAccount}>{shortenAddress(feeAccount)}</CopyButton>],
-            [
-              'Arbiter account',
-              <CopyButton value={arbiterAccount}>{shortenAddress(arbiterAccount)}</CopyButton>,
-            ],
-            ['Contract code', <CopyButton value={escrowWasmHash}>{shortenHash(escrowWasmHash)}</CopyButton>],
-          ]}
-        />
-      </Card>
+      <div className={styles.details}>
+        <Stack>
+          <Text as="h2" variant="section">
+            Failing payouts
+          </Text>
+          <FailingPayouts report={report} />
+        </Stack>
+        <Stack>
+          <Text as="h2" variant="section">
+            Network
+          </Text>
+          <Card>
+            <DetailList
+              details={[
+                ['Passphrase', report.networkPassphrase],
+                ['Pending transactions', formatNumber(report.pendingTransactionCount)],
+                ['Fee account', <CopyButton value={feeAccount}>{shortenAddress(feeAccount)}</CopyButton>],
+                [
+                  'Arbiter account',
+                  <CopyButton value={arbiterAccount}>{shortenAddress(arbiterAccount)}</CopyButton>,
+                ],
+                [
+                  'Contract code',
+                  <CopyButton value={escrowWasmHash}>{shortenHash(escrowWasmHash)}</CopyButton>,
+                ],
+              ]}
+            />
+          </Card>
+        </Stack>
+      </div>
     </>
   );
 }

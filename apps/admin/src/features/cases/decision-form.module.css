@@ -1,6 +1,3 @@
-.panel {
-  --card-padding: 20px;
-}
 .footnote {
   text-align: center;
 }

@@ -1,0 +1,3 @@
+.describedHeader {
+  margin-bottom: 8px;
+}
