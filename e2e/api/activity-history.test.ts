@@ -140,3 +140,14 @@ describe('the CSV export', () => {
     expect((await exportLines(user)).join()).not.toContain(signed.hash);
   });
 });
+
+it.each([
+  '/activity?filter=everything',
+  '/activity?cursor=not-a-cursor',
+  `/activity?cursor=${Buffer.from('["\\u0000"]').toString('base64url')}`,
+  '/activity/%00',
+])('refuses %s with 422', async (path) => {
+  const user = await stack.createUser({ xlm: '0' });
+
+  expect((await user.http.get(path)).status).toBe(422);
+});

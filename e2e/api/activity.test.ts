@@ -3,6 +3,7 @@ import {
   type ApiUser,
   createDeliveredAgreement,
   createFundedAgreement,
+  NETWORK_SETTINGS,
   readBody,
   startTestStack,
   type TestStack,
@@ -18,6 +19,7 @@ import {
 } from '@tramo/domain/schemas';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { getSdkKeypair, waitForIndexer } from './support/direct-calls.ts';
+import { buildTransferOperation } from './support/escrow-operations.ts';
 import { SdkClient } from './support/sdk-client.ts';
 
 const outsider = Keypair.random();
@@ -110,6 +112,15 @@ describe('a payment made outside the app', () => {
     stack.network.issueAsset(user.publicKey, `USDC:${outsider.publicKey()}`, toStroops('500'));
 
     expect(await listIndexedItems(user)).toEqual(before);
+  });
+
+  it('is ignored with an amount of 0', async () => {
+    const token = Asset.native().contractId(NETWORK_SETTINGS.passphrase);
+    const transfer = buildTransferOperation(token, outsider.publicKey(), user.publicKey, 0n);
+
+    const { hash } = await sdk.invokeHostFunction(outsider, transfer);
+
+    expect(filterByHash(await listIndexedItems(user), hash)).toEqual([]);
   });
 
   it('names the issuer in a clawback', async () => {
@@ -271,13 +282,4 @@ describe('an item’s detail', () => {
 
     expect((await stranger.http.get(`/activity/${item.id}`)).status).toBe(404);
   });
-});
-
-it.each([
-  '/activity?filter=everything',
-  '/activity?cursor=not-a-cursor',
-  `/activity?cursor=${Buffer.from('["\\u0000"]').toString('base64url')}`,
-  '/activity/%00',
-])('refuses %s with 422', async (path) => {
-  expect((await user.http.get(path)).status).toBe(422);
 });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Address, Contract, Keypair, nativeToScVal } from '@stellar/stellar-sdk';
+import { Keypair } from '@stellar/stellar-sdk';
 import {
   type ApiUser,
   createAcceptedAgreement,
@@ -23,7 +23,7 @@ import {
   getSdkKeypair,
   waitForIndexer,
 } from './support/direct-calls.ts';
-import type { EscrowDeployment } from './support/escrow-operations.ts';
+import { buildTransferOperation, type EscrowDeployment } from './support/escrow-operations.ts';
 import { SdkClient } from './support/sdk-client.ts';
 
 const { passphrase } = NETWORK_SETTINGS;
@@ -51,11 +51,12 @@ function getExpectedAddress(agreement: Agreement) {
 }
 
 async function transferAsStranger(agreement: Agreement, amount: string) {
-  const operation = new Contract(getAssetContractId(USDC, passphrase)).call(
-    'transfer',
-    new Address(stranger.publicKey).toScVal(),
-    new Address(getExpectedAddress(agreement)).toScVal(),
-    nativeToScVal(toStroops(amount), { type: 'i128' }),
+  const token = getAssetContractId(USDC, passphrase);
+  const operation = buildTransferOperation(
+    token,
+    stranger.publicKey,
+    getExpectedAddress(agreement),
+    toStroops(amount),
   );
   await sdk.invokeHostFunction(getSdkKeypair(stranger), operation);
 }

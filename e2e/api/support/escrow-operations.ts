@@ -50,6 +50,15 @@ export function buildDeployOperation(deployment: EscrowDeployment) {
   });
 }
 
+export function buildTransferOperation(assetContractId: string, from: string, to: string, stroops: bigint) {
+  const addresses = [from, to].map((address) => new Address(address).toScVal());
+  return new Contract(assetContractId).call(
+    'transfer',
+    ...addresses,
+    nativeToScVal(stroops, { type: 'i128' }),
+  );
+}
+
 /** Uses a random evidence hash, and resolves with a refund. */
 export function buildCallOperation(
   contractId: string,

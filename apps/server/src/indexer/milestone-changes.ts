@@ -1,8 +1,21 @@
-import type { Role } from '@tramo/domain';
+import type { Role, StoredMilestoneStatus } from '@tramo/domain';
 import type { SettlementAction } from '@tramo/domain/schemas';
 import type { MilestoneEntity } from '../agreements/milestone.entity.ts';
 import type { EscrowMilestone } from '../stellar/escrow-storage.ts';
+import type { EscrowSnapshot } from '../stellar/ledger-reader.ts';
 import type { EscrowEvent } from './escrow-events.ts';
+import type { IndexerPosition } from './event-page.ts';
+
+/** The contract moves a milestone only to a higher rank. */
+const STATUS_RANKS: Record<StoredMilestoneStatus, number> = {
+  Pending: 0,
+  Delivered: 1,
+  Disputed: 2,
+  Released: 3,
+  Refunded: 3,
+};
+
+type IndexedMilestone = Pick<MilestoneEntity, 'index' | 'status'>;
 
 interface ChangeOrigin {
   index: number;
@@ -49,19 +62,30 @@ export function sortChanges(changes: MilestoneChange[], eventChanges: MilestoneC
   );
 }
 
+export function getLastStatus(
+  milestone: IndexedMilestone,
+  changes: MilestoneChange[],
+): StoredMilestoneStatus {
+  return changes.findLast(({ index }) => index === milestone.index)?.status ?? milestone.status;
+}
+
 /**
- * Returns the changes that take `milestone` to `target`, in order. Each is the one in `eventChanges`
- * or, if its event was lost, has only what contract storage shows and is dated `detectedAt`.
+ * Returns the changes that take `milestone` to its state at `position`, in order. Each is the one in
+ * `eventChanges` or, if its event was lost, has only what contract storage shows.
  */
 export function listMilestoneChanges(
-  { index, status }: Pick<MilestoneEntity, 'index' | 'status'>,
-  target: Pick<EscrowMilestone, 'status' | 'deliveredAt'>,
+  milestone: IndexedMilestone,
   eventChanges: MilestoneChange[],
-  detectedAt: Date,
+  snapshot: EscrowSnapshot,
+  position: IndexerPosition,
 ): MilestoneChange[] {
-  if (status === target.status) return [];
-  const eventsByStatus = new Map(eventChanges.map((change) => [change.status, change]));
-  const lostEvent = { index, at: detectedAt, txHash: null };
+  const { index, status } = milestone;
+  const target = getStateAtPosition(milestone, eventChanges, snapshot, position);
+  if (STATUS_RANKS[target.status] <= STATUS_RANKS[status]) return [];
+
+  const ownEvents = eventChanges.filter((change) => change.index === index);
+  const eventsByStatus = new Map(ownEvents.map((change) => [change.status, change]));
+  const lostEvent = { index, at: position.indexedUntil, txHash: null };
   const changes: MilestoneChange[] = [];
 
   if (status === 'Pending' && target.deliveredAt) {
@@ -86,4 +110,20 @@ export function listMilestoneChanges(
     );
   }
   return changes;
+}
+
+/**
+ * Storage is read at the latest ledger, so it can be ahead of `position`. The status then follows the
+ * events so far, which keeps it consistent with the timeline; the later event causes another sync.
+ */
+function getStateAtPosition(
+  milestone: IndexedMilestone,
+  eventChanges: MilestoneChange[],
+  { storage, lastModifiedLedger }: EscrowSnapshot,
+  position: IndexerPosition,
+): EscrowMilestone {
+  const stored = storage.milestones[milestone.index];
+  if (!stored) throw new RangeError(`Contract storage has no milestone at index ${milestone.index}`);
+  const isStorageAhead = lastModifiedLedger > position.ledger;
+  return isStorageAhead ? { ...stored, status: getLastStatus(milestone, eventChanges) } : stored;
 }

@@ -2,12 +2,16 @@ import { deriveFundedStatus, isMilestoneSettled, sumAmounts } from '@tramo/domai
 import type { EntityManager } from 'typeorm';
 import { AgreementEventEntity } from '../agreements/agreement-event.entity.ts';
 import { AgreementEntity } from '../agreements/agreement.entity.ts';
-import type { MilestoneEntity } from '../agreements/milestone.entity.ts';
 import type { Notice } from '../notifications/notifications.service.ts';
 import type { EscrowSnapshot } from '../stellar/ledger-reader.ts';
 import type { IndexerPosition } from './event-page.ts';
 import type { AcceptedAgreement } from './find-agreements.ts';
-import { listMilestoneChanges, type MilestoneChange, sortChanges } from './milestone-changes.ts';
+import {
+  getLastStatus,
+  listMilestoneChanges,
+  type MilestoneChange,
+  sortChanges,
+} from './milestone-changes.ts';
 import { buildMilestoneNotices, buildNotice } from './notices.ts';
 import { buildTimelineEntries, type Funding } from './timeline.ts';
 import { writeMilestoneChange } from './write-milestone-change.ts';
@@ -33,7 +37,7 @@ export async function syncAgreement(
 ): Promise<Notice[]> {
   const changes: MilestoneChange[] = [];
   for (const milestone of agreement.milestones) {
-    for (const change of listChangesAtPosition(milestone, eventChanges, snapshot, position)) {
+    for (const change of listMilestoneChanges(milestone, eventChanges, snapshot, position)) {
       await writeMilestoneChange(manager, milestone.id, change, agreement.reviewDays);
       changes.push(change);
     }
@@ -58,31 +62,6 @@ export async function syncAgreement(
 
   const fundingNotices = funding && !escrowProblem ? [buildNotice('funded', agreement, 'client')] : [];
   return [...fundingNotices, ...buildMilestoneNotices(agreement, changes)];
-}
-
-/**
- * Storage is read at the latest ledger, so it can be ahead of `position`. The status then follows the
- * events so far, which keeps it consistent with the timeline; the later event causes another sync.
- */
-function listChangesAtPosition(
-  milestone: MilestoneEntity,
-  eventChanges: MilestoneChange[],
-  { storage, lastModifiedLedger }: EscrowSnapshot,
-  position: IndexerPosition,
-): MilestoneChange[] {
-  const stored = storage.milestones[milestone.index];
-  if (!stored)
-    throw new RangeError(
-      `The escrow of agreement ${milestone.agreementId} has no milestone ${milestone.index}`,
-    );
-  const isStorageAhead = lastModifiedLedger > position.ledger;
-  const target = isStorageAhead ? { ...stored, status: getLastStatus(milestone, eventChanges) } : stored;
-  const ownChanges = eventChanges.filter(({ index }) => index === milestone.index);
-  return listMilestoneChanges(milestone, target, ownChanges, position.indexedUntil);
-}
-
-function getLastStatus(milestone: MilestoneEntity, changes: MilestoneChange[]): MilestoneEntity['status'] {
-  return changes.findLast(({ index }) => index === milestone.index)?.status ?? milestone.status;
 }
 
 /** The verified constructor transferred the total, so only the issuer can have caused either problem. */

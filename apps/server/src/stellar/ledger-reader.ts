@@ -78,10 +78,6 @@ export class LedgerReader {
     return this.readEntry(buildInstanceKey(contractId), parseEscrowStorage);
   }
 
-  getEscrows(contractIds: string[]): Promise<(EscrowStorage | null)[]> {
-    return this.readEntries(contractIds.map(buildInstanceKey), parseEscrowStorage);
-  }
-
   /** Each escrow's two keys are adjacent, so one request, and therefore one ledger, answers both. */
   async getEscrowSnapshots(holdings: ContractHolding[]): Promise<(EscrowSnapshot | null)[]> {
     const reads = await this.rpc.getLedgerEntries(
