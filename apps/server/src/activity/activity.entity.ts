@@ -6,6 +6,7 @@ import { StroopsColumn, TimeColumn } from '../database/columns.ts';
 /** One wallet's side of a confirmed transfer. Written only by the indexer. */
 @Entity('activity')
 @Index('activity_tx_hash_idx', ['txHash'])
+@Index('activity_agreement_items_idx', ['publicKey', 'id'], { where: 'agreement_id IS NOT NULL' })
 export class ActivityEntity {
   @PrimaryColumn('text')
   publicKey: string;

@@ -1,31 +1,18 @@
 import type { ActivityFilter, ActivityItem } from '@tramo/domain/schemas';
 import type { PreparedQuery } from '../database/prepared-queries.service.ts';
+import { selectIsoTime } from '../database/sql.ts';
 import { IS_IN_PROGRESS_SQL } from '../transactions/transaction.entity.ts';
 
-/** A pending item's id is this prefix and its transaction hash. It sorts after every confirmed id, which starts with a digit. */
+/** Precedes the transaction hash in a pending item's id. It sorts after the digits of a confirmed id. */
 export const PENDING_ID_PREFIX = 'pending-';
 
 /** Amounts are integer stroops. */
-export interface ActivityRow extends Pick<
-  ActivityItem,
-  | 'id'
-  | 'txHash'
-  | 'kind'
-  | 'direction'
-  | 'assetId'
-  | 'amount'
-  | 'counterparty'
-  | 'memo'
-  | 'operatorFee'
-  | 'networkFee'
-> {
-  agreement: ActivityItem['agreement'];
-  at: Date;
-}
+export type ActivityRow = Omit<ActivityItem, 'type' | 'status'>;
 
 // A transaction stays pending until the indexer writes its row, so that it is never listed twice or not at all.
 const PENDING_SQL = `
-  SELECT signer, ('${PENDING_ID_PREFIX}' || hash) COLLATE "C", hash, CASE type WHEN 'fund' THEN 'funded' ELSE 'sent' END,
+  SELECT signer, ('${PENDING_ID_PREFIX}' || hash) COLLATE "C", hash,
+    CASE type WHEN 'fund' THEN 'funded' ELSE 'sent' END,
     'out', asset_id, amount, coalesce(destination, (SELECT contract_id FROM agreements WHERE id = agreement_id)),
     memo ->> 'value', operator_fee, CASE fee_payer WHEN 'user' THEN max_fee ELSE 0 END,
     agreement_id, NULL, submitted_at
@@ -35,7 +22,7 @@ const PENDING_SQL = `
 
 const ITEMS_SQL = `
   SELECT id, tx_hash AS "txHash", kind, direction, asset_id AS "assetId", amount, counterparty, memo,
-    operator_fee AS "operatorFee", network_fee AS "networkFee", at,
+    operator_fee AS "operatorFee", network_fee AS "networkFee", ${selectIsoTime('at')} AS at,
     (SELECT json_build_object('id', id, 'title', title, 'milestoneIndex', milestone_index)
      FROM agreements WHERE id = agreement_id) AS agreement
   FROM (SELECT * FROM activity UNION ALL ${PENDING_SQL}) items
@@ -62,10 +49,4 @@ export const ITEM_BY_ID_QUERY: PreparedQuery = { name: 'activity-by-id', text: `
 export const OUTGOING_ITEM_BY_HASH_QUERY: PreparedQuery = {
   name: 'activity-by-hash',
   text: `${ITEMS_SQL} AND tx_hash = $2 AND direction = 'out'`,
-};
-
-/** Parameter: public key. */
-export const HISTORY_START_QUERY: PreparedQuery = {
-  name: 'activity-history-start',
-  text: 'SELECT created_at AS "createdAt" FROM profiles WHERE public_key = $1',
 };

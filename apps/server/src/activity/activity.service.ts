@@ -10,14 +10,13 @@ import { createCsvStream } from './activity-csv.ts';
 import { toActivityItem } from './activity.mapper.ts';
 import {
   type ActivityRow,
-  HISTORY_START_QUERY,
   ITEM_BY_ID_QUERY,
   OUTGOING_ITEM_BY_HASH_QUERY,
   PAGE_QUERIES,
   PENDING_ID_PREFIX,
 } from './activity.queries.ts';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 const EXPORT_PAGE_SIZE = 1_000;
 /** Sorts after every id. */
 const UPPER_BOUND_ID = '~';
@@ -32,17 +31,16 @@ export class ActivityService {
   /** Lists pending items, then confirmed ones from newest to oldest. */
   async listActivity(caller: Caller, { filter, cursor }: ActivityQuery): Promise<ActivityPage> {
     const [beforeId] = decodeCursor(cursor, cursorSchema) ?? [UPPER_BOUND_ID];
-    const [rows, [profile]] = await Promise.all([
-      this.queries.findRows<ActivityRow>(PAGE_QUERIES[filter], [caller.publicKey, beforeId, PAGE_SIZE + 1]),
-      this.queries.findRows<{ createdAt: Date }>(HISTORY_START_QUERY, [caller.publicKey]),
+    const rows = await this.queries.findRows<ActivityRow>(PAGE_QUERIES[filter], [
+      caller.publicKey,
+      beforeId,
+      PAGE_SIZE + 1,
     ]);
-    if (!profile) throw new Error(`The session's key ${caller.publicKey} has no profile`);
-
     const { items, nextCursor } = buildPage(rows, PAGE_SIZE, (row) => [row.id]);
     return {
       items: items.map((row) => toActivityItem(row, caller)),
       nextCursor,
-      historyStartsAt: profile.createdAt.toISOString(),
+      historyStartsAt: caller.registeredAt,
     };
   }
 

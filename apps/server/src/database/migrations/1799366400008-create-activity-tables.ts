@@ -21,6 +21,7 @@ export class CreateActivityTables1799366400008 implements MigrationInterface {
         PRIMARY KEY (public_key, id)
       );
       CREATE INDEX activity_tx_hash_idx ON activity (tx_hash);
+      CREATE INDEX activity_agreement_items_idx ON activity (public_key, id) WHERE agreement_id IS NOT NULL;
     `);
   }
 
