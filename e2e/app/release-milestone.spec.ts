@@ -72,7 +72,8 @@ test('the provider claims a due payment that the server has not released', async
   const milestone = getMilestone(agreement);
   const getProviderGain = trackBalance(stack, provider);
   await stack.database.query(
-    `INSERT INTO payout_retries (milestone_id, attempt_count, next_attempt_at) VALUES ($1, 1, now() + interval '1 day')`,
+    `INSERT INTO payout_retries (milestone_id, failed_job_id, attempt_count, next_attempt_at)
+     VALUES ($1, 0, 1, now() + interval '1 day')`,
     [milestone.id],
   );
   stack.network.advanceTimeTo(milestone.reviewEndsAt!);

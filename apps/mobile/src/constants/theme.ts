@@ -107,7 +107,6 @@ export const SIZES = {
   textArea: 112,
   stepIndicator: 120,
   qrCode: 208,
-  compactScreenWidth: 360,
   compactQrCode: 144,
   switchTrack: 50,
   switchThumb: 26,
@@ -122,6 +121,7 @@ export const OPACITY = { pressed: 0.75, disabled: 0.4, faded: 0.4 };
 export const MOTION = {
   pressedScale: 0.98,
   spring: { damping: 15, stiffness: 400, mass: 1 },
+  toggleMs: 150,
   entranceMs: 300,
   loopMs: 1100,
   shakeStepMs: 50,

@@ -1,7 +1,7 @@
 import { shortenAddress } from '@tramo/domain';
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '../../../src/components/agreements/query-fallback';
+import { QueryFallback } from '../../../src/components/connection/query-fallback';
 import { ConnectionBanner } from '../../../src/components/connection/connection-banner';
 import { HomeContent } from '../../../src/components/home/home-content';
 import { HomeSkeleton } from '../../../src/components/home/home-skeleton';

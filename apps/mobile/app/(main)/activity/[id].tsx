@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { describeActivity } from '../../../src/activity/activity-text';
 import { ActivityDetail } from '../../../src/components/activity/activity-detail';
-import { QueryFallback } from '../../../src/components/agreements/query-fallback';
+import { QueryFallback } from '../../../src/components/connection/query-fallback';
 import { ConnectionBanner } from '../../../src/components/connection/connection-banner';
 import { Screen, SkeletonRows } from '../../../src/components/ui';
 import { useActivityItemQuery } from '../../../src/hooks/use-activity-queries';

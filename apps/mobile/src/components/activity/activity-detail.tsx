@@ -9,8 +9,17 @@ import { getAgreementRoute } from '../../agreements/routes';
 import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/use-format';
 import { ReceiptButton } from '../agreements/receipt-button';
-import { TransactionHashRow } from '../agreements/transaction-hash-row';
-import { Address, Amount, CopyButton, IconCircle, KeyValueRow, ListRow, RowGroup, StatusPill } from '../ui';
+import {
+  Address,
+  Amount,
+  CopyButton,
+  IconCircle,
+  KeyValueRow,
+  ListRow,
+  RowGroup,
+  StatusPill,
+  TransactionHashRow,
+} from '../ui';
 
 function AgreementLink({ id, title, milestoneIndex }: NonNullable<ActivityItem['agreement']>): ReactNode {
   return (

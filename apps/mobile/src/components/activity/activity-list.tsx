@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/use-is-online';
 import { useNetworkTime } from '../../hooks/use-network-time';
 import { useFormat } from '../../hooks/use-format';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { QueryFallback } from '../agreements/query-fallback';
+import { QueryFallback } from '../connection/query-fallback';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { EmptyState, Notice, SkeletonRows, Text } from '../ui';
 import { ActivityListItem } from './activity-list-item';

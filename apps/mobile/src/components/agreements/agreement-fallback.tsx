@@ -7,7 +7,7 @@ import { ApiError } from '../../services/api/api-error';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { SignInRequired } from '../sign-in/sign-in-required';
 import { EmptyState, Screen, Skeleton, SkeletonRows } from '../ui';
-import { QueryFallback } from './query-fallback';
+import { QueryFallback } from '../connection/query-fallback';
 
 const REFUSAL_STATUSES: (number | null)[] = [403, 404, 409, 410, 422];
 

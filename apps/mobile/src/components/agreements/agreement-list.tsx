@@ -9,7 +9,7 @@ import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { EmptyState, SkeletonRows } from '../ui';
 import { AgreementCard } from './agreement-card';
-import { QueryFallback } from './query-fallback';
+import { QueryFallback } from '../connection/query-fallback';
 
 const EMPTY_STATES: Record<AgreementFilter, ComponentProps<typeof EmptyState>> = {
   active: {

@@ -2,8 +2,7 @@ import { getAssetCode, getAssetIssuer } from '@tramo/domain';
 import type { Agreement, Escrow } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../hooks/use-format';
-import { Address, CopyButton, KeyValueRow, ListRow, RowGroup, Sheet, Text } from '../ui';
-import { TransactionHashRow } from './transaction-hash-row';
+import { Address, CopyButton, KeyValueRow, ListRow, RowGroup, Sheet, Text, TransactionHashRow } from '../ui';
 
 interface ProofSheetProps {
   agreement: Agreement;

@@ -1,6 +1,6 @@
 import { getAssetCode } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { getAgreementRoute } from '../../agreements/routes';
 import { useFormat } from '../../hooks/use-format';
@@ -10,6 +10,7 @@ import { Button, CopyButton, KeyValueRow, Notice, QrCard, RowGroup, Screen, Text
 
 export function ShareAgreement({ agreement }: { agreement: Agreement }): ReactNode {
   const format = useFormat();
+  const isFocused = useIsFocused();
   const { title, shareUrl, shareCode, status } = agreement;
   const detailRoute = getAgreementRoute(agreement.id);
   const facts = [
@@ -20,8 +21,8 @@ export function ShareAgreement({ agreement }: { agreement: Agreement }): ReactNo
 
   // The link is spent once the other party accepts, which can happen while the code is on screen.
   useEffect(() => {
-    if (status !== 'Draft') router.dismissTo(detailRoute);
-  }, [status, detailRoute]);
+    if (isFocused && status !== 'Draft') router.dismissTo(detailRoute);
+  }, [isFocused, status, detailRoute]);
 
   function shareLink(): void {
     void getServices().sharing.shareText(`Here are the terms for “${title}” on Tramo: ${shareUrl}`);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useWalletData } from '../../hooks/use-wallet-data';
 import type { WalletData } from '../../utils/holdings';
-import { QueryFallback } from '../agreements/query-fallback';
+import { QueryFallback } from '../connection/query-fallback';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { Screen, SkeletonRows } from '../ui';
 

@@ -4,8 +4,7 @@ import { describeParty } from '../../agreements/parties';
 import { MILESTONE_TONES } from '../../agreements/status-tones';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useTextContext } from '../../hooks/use-text-context';
-import { TransactionHashRow } from '../agreements/transaction-hash-row';
-import { FadeIn, KeyValueRow, ListRow, RowGroup, Text } from '../ui';
+import { FadeIn, KeyValueRow, ListRow, RowGroup, Text, TransactionHashRow } from '../ui';
 import type { MilestoneProps } from './milestone-loader';
 
 export function SettlementCard({ agreement, milestone }: MilestoneProps): ReactNode {

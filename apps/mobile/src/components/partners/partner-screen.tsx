@@ -8,7 +8,7 @@ import { useSendQuoteQuery } from '../../hooks/use-send-quote-query';
 import { useFormat } from '../../hooks/use-format';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { readAmountField } from '../../utils/amount-field';
-import { QueryFallback } from '../agreements/query-fallback';
+import { QueryFallback } from '../connection/query-fallback';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { FeeRowsSkeleton } from '../signing/fee-rows-skeleton';
 import { Button, Notice, Screen, SegmentedControl, Text, TextField } from '../ui';

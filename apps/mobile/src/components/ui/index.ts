@@ -47,3 +47,4 @@ export { Text } from './text';
 export { TextField } from './text-field';
 export { ThemeProvider } from './theme-provider';
 export { Touchable, type Action } from './touchable';
+export { TransactionHashRow } from './transaction-hash-row';

@@ -1,9 +1,10 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useTheme } from '../../hooks/use-theme';
+import { KeyboardAwareScrollView } from './keyboard-aware-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Text } from './text';
 
@@ -15,7 +16,7 @@ interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => Promise<unknown>;
   /** Pass false when a child, such as a FlashList, does the scrolling. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children?: ReactNode;
 }
 
@@ -59,14 +60,13 @@ export function Screen({
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         <ScreenHeader {...header} />
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent]}
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           >
             {content}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, styles.content]}>{content}</View>
         )}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { CopyButton, KeyValueRow, Text } from '../ui';
+import { CopyButton } from './copy-button';
+import { KeyValueRow } from './key-value-row';
+import { Text } from './text';
 
 export function TransactionHashRow({ label, hash }: { label: string; hash: string }): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../services/api/api-error';
 import { EmptyState, ErrorState } from '../ui';
 
@@ -10,6 +10,16 @@ interface QueryFallbackProps {
 
 /** Stands in for the content of a query that has no data. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  // Each poll of a query without data clears its error, which would flash the skeleton.
+  const [lastError, setLastError] = useState(query.error);
+  const [retriedError, setRetriedError] = useState<Error | null>(null);
+  if (query.error && query.error !== lastError) setLastError(query.error);
+
+  function retryQuery(): void {
+    setRetriedError(lastError);
+    void query.refetch();
+  }
+
   if (query.isPaused) {
     return (
       <EmptyState
@@ -19,7 +29,8 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
       />
     );
   }
-  if (query.error)
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
+  if (lastError && lastError !== retriedError) {
+    return <ErrorState message={getErrorMessage(lastError)} onRetry={retryQuery} />;
+  }
   return skeleton;
 }
