@@ -34,8 +34,9 @@ const TEXT_BUILDERS: Record<NotificationType, TextBuilder> = {
   delivered: ({ counterparty, work, amount }, { agreement: { autoRelease, reviewDays } }) => ({
     title: 'Delivery ready for review',
     body:
-      `${counterparty} delivered ${work}. You have ${reviewDays === 1 ? '1 day' : `${reviewDays} days`} ` +
-      `to approve it or open a dispute.${autoRelease ? ` After that, ${amount} is released automatically.` : ''}`,
+      `${counterparty} delivered ${work}. Approve it, or open a dispute within ` +
+      `${reviewDays === 1 ? '1 day' : `${reviewDays} days`} of the delivery.` +
+      (autoRelease ? ` After that, ${amount} is released automatically.` : ''),
   }),
   reviewEnding: ({ work, amount }, { agreement }) => ({
     title: 'Review ends soon',
