@@ -1,5 +1,10 @@
 import { Keypair } from '@stellar/stellar-sdk';
-import { createAcceptedAgreement, createDeliveredAgreement, USDC } from '@tramo/dev-stack';
+import {
+  createAcceptedAgreement,
+  createDeliveredAgreement,
+  createFundedAgreement,
+  USDC,
+} from '@tramo/dev-stack';
 import { MAX_AMOUNT, toDecimal } from '@tramo/domain';
 import { linkToAgreement, linkToMilestone } from '../support/agreements.ts';
 import { test } from '../support/fixtures.ts';
@@ -120,4 +125,13 @@ test('milestone actions and adding an asset', async ({ stack, openPhone }) => {
   );
   await pressButton(providerPage, 'Continue');
   await captureScene(providerPage, 'sign/review-delivery', 'Network fee');
+});
+
+test('sponsored activation', async ({ stack, openPhone }) => {
+  const provider = await stack.createUser({ xlm: '0' });
+  await createFundedAgreement(stack, { provider, assetId: USDC });
+  const page = await openPhone({ user: provider });
+  await captureScene(page, 'home/sponsored', 'Awaiting you');
+  await pressButton(page, 'Activate for free');
+  await captureScene(page, 'sign/review-activate', 'Total fees');
 });

@@ -54,8 +54,10 @@ export function ReceiveScreen({ address, wallet }: ReceiveScreenProps): ReactNod
         value={qrText}
         label={`QR code of your ${request ? 'request' : 'address'}`}
         title={request ? `Requesting ${formatAmount(request.amount, request.asset.code)}` : 'Your address'}
-        caption={codes ? `For ${codes} on the Stellar network only` : 'On the Stellar network only'}
-        qrRef={(svg) => (qrRef.current = svg)}
+        caption={codes ? `${codes} · Stellar network only` : 'Stellar network only'}
+        qrRef={(svg) => {
+          qrRef.current = svg;
+        }}
       >
         <View style={styles.address}>
           <Address address={address} align="center" />

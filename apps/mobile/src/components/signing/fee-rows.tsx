@@ -54,7 +54,7 @@ export function TotalCaption({ assetId, quote }: QuoteProps): ReactNode {
   return (
     <Text variant="captionStrong" align="center">
       You pay {formatAmount(quote.total, getAssetCode(assetId))}{' '}
-      {hasSeparateFee ? '+ network fee' : 'in total'}
+      {hasSeparateFee ? `+ up to ${formatAmount(quote.networkFee, 'XLM')}` : 'in total'}
     </Text>
   );
 }

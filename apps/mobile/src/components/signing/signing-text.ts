@@ -121,7 +121,7 @@ function describeActivation(code: string): SigningText {
     icon: 'flash',
     action: `Activate for ${code}`,
     unlockReason: 'Activate your wallet',
-    footnote: 'Tramo covers the cost and gets no control over your wallet or your money.',
+    footnote: 'Tramo covers the cost and gets no control over your wallet.',
     pendingTitle: 'Activating your wallet',
     successTitle: 'Ready to get paid',
     successMessage: `Your wallet can now receive ${code}.`,
