@@ -77,6 +77,29 @@ test.describe('with the keyboard alone', () => {
     await expect(fileButton).toBeFocused();
   });
 
+  test('repeated Escape never discards an edited form', async ({ page, stack }) => {
+    await openConsole(page, stack, '/availability/partners');
+    await clickButton(page, 'Add partner');
+    await page.keyboard.type('Andes Cash');
+
+    for (const expectedDialogCount of [2, 1, 2, 1]) {
+      await page.keyboard.press('Escape');
+      await expect(page.locator('dialog[open]')).toHaveCount(expectedDialogCount);
+    }
+
+    await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Andes Cash');
+  });
+
+  test('Enter in a partner’s country search adds the match', async ({ page, stack }) => {
+    await openConsole(page, stack, '/availability/partners');
+    await clickButton(page, 'Edit Corner Cash');
+    await page.getByLabel('Add a country').fill('chile');
+
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('checkbox', { name: 'Chile' })).toBeChecked();
+  });
+
   test('arrow keys move between the cells of a rule table', async ({ page, stack }) => {
     await openConsole(page, stack, '/availability');
 

@@ -2,6 +2,7 @@ import {
   createDisputedAgreement,
   createFundedAgreement,
   createSampleImage,
+  createScannedPdf,
   getMilestone,
 } from '@tramo/dev-stack';
 import { expect, test } from '../support/fixtures.ts';
@@ -49,6 +50,23 @@ test('images and PDFs open in the viewer without a Content-Security-Policy viola
   await expect(page.getByRole('dialog', { name: 'guide.pdf' })).toContainText('Usage guide');
 
   expect(violations).toEqual([]);
+});
+
+test('a scanned PDF’s image is drawn', async ({ page, stack }) => {
+  const { provider, agreement } = await createFundedAgreement(stack);
+  await provider.performAction('recordDelivery', agreement, { files: [await createScannedPdf()] });
+  await provider.performAction('openDispute', agreement);
+  await openConsole(page, stack, `/disputes/open/${getMilestone(agreement).id}`);
+
+  await clickButton(page, 'Open scan.pdf');
+
+  const pageCanvas = page.locator('.react-pdf__Page__canvas');
+  const readPixel = () =>
+    pageCanvas.evaluate((canvas: HTMLCanvasElement) => [
+      ...canvas.getContext('2d')!.getImageData(99, 99, 1, 1).data,
+    ]);
+  await expect(pageCanvas).toBeVisible();
+  await expect.poll(readPixel).toEqual([128, 128, 128, 255]);
 });
 
 test('a damaged PDF says so and can still be downloaded', async ({ page, stack }) => {

@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib';
+import { drawObject, PDFDocument, PDFHexString, scale } from 'pdf-lib';
 import sharp from 'sharp';
 
 /** Draws a café logo as a PNG file. */
@@ -20,5 +20,26 @@ export async function createSampleImage(
 export async function createSamplePdf(name = 'guide.pdf', text = 'Usage guide'): Promise<File> {
   const document = await PDFDocument.create();
   document.addPage().drawText(text, { x: 60, y: 760, size: 18, lineHeight: 30 });
+  return new File([new Uint8Array(await document.save())], name, { type: 'application/pdf' });
+}
+
+/** Returns a PDF whose page is one gray image in CCITT Group 4, the encoding that document scanners use. */
+export async function createScannedPdf(name = 'scan.pdf'): Promise<File> {
+  const document = await PDFDocument.create();
+  // Each set bit encodes one blank row, whose color the palette sets to gray.
+  const image = document.context.stream(new Uint8Array(8).fill(0xff), {
+    Subtype: 'Image',
+    Width: 64,
+    Height: 64,
+    ColorSpace: ['Indexed', 'DeviceGray', 1, PDFHexString.of('8080')],
+    BitsPerComponent: 1,
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: 64 },
+  });
+  const page = document.addPage([64, 64]);
+  page.pushOperators(
+    scale(64, 64),
+    drawObject(page.node.newXObject('Scan', document.context.register(image))),
+  );
   return new File([new Uint8Array(await document.save())], name, { type: 'application/pdf' });
 }

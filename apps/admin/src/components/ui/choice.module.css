@@ -105,4 +105,5 @@
 }
 .legend {
   margin-bottom: 6px;
+  font: var(--font-label);
 }

@@ -74,9 +74,7 @@ export function Chip({
 export function ChipGroup({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <fieldset>
-      <Text as="legend" variant="caption" className={styles.legend}>
-        {label}
-      </Text>
+      <legend className={styles.legend}>{label}</legend>
       <Row gap="small" canWrap>
         {children}
       </Row>

@@ -24,7 +24,7 @@ export function Dialog({ title, size = 'small', onClose, children }: DialogProps
 
   function handleCancel(event: SyntheticEvent): void {
     event.preventDefault();
-    // React propagates `cancel` from a nested dialog to its parent.
+    // React propagates the event from a nested dialog to its parent.
     event.stopPropagation();
     onClose();
   }
@@ -36,6 +36,8 @@ export function Dialog({ title, size = 'small', onClose, children }: DialogProps
       aria-labelledby={titleId}
       className={clsx(styles.dialog, styles[size])}
       onCancel={handleCancel}
+      // The `cancel` event of a repeated Escape cannot be prevented, but its `keydown` event can.
+      onKeyDown={(event) => event.key === 'Escape' && handleCancel(event)}
     >
       <h2 id={titleId} className={styles.title}>
         {title}

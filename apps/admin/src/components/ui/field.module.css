@@ -4,8 +4,7 @@
   min-width: 0;
   & > label {
     margin-bottom: 6px;
-    color: var(--text-secondary);
-    font: var(--font-caption);
+    font: var(--font-label);
   }
 }
 .control {

@@ -3,7 +3,7 @@ import type { HTMLAttributes, ReactNode } from 'react';
 import styles from './layout.module.css';
 
 interface ContainerProps extends HTMLAttributes<HTMLElement> {
-  as?: 'div' | 'section' | 'article' | 'header' | 'ul' | 'li';
+  as?: 'div' | 'section' | 'ul' | 'li';
   gap?: 'none' | 'small' | 'medium';
 }
 

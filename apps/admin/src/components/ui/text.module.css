@@ -8,9 +8,6 @@
 .rowTitle {
   font: var(--font-row-title);
 }
-.body {
-  font: var(--font-body);
-}
 .secondary {
   color: var(--text-secondary);
   font: var(--font-body);

@@ -3,11 +3,11 @@ import type { HTMLAttributes, ReactNode } from 'react';
 import styles from './text.module.css';
 
 interface TextProps extends HTMLAttributes<HTMLElement> {
-  as?: 'p' | 'span' | 'h1' | 'h2' | 'h3' | 'dt' | 'dd' | 'legend';
-  variant?: 'pageTitle' | 'cardTitle' | 'rowTitle' | 'body' | 'secondary' | 'caption' | 'section';
+  as?: 'p' | 'span' | 'h1' | 'h2' | 'h3';
+  variant: 'pageTitle' | 'cardTitle' | 'rowTitle' | 'secondary' | 'caption' | 'section';
 }
 
-export function Text({ as: Element = 'p', variant = 'body', className, ...props }: TextProps): ReactNode {
+export function Text({ as: Element = 'p', variant, className, ...props }: TextProps): ReactNode {
   return <Element className={clsx(styles[variant], className)} {...props} />;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Chip, ChipGroup, SearchField } from '../../components/ui/index.ts';
 import { searchCountries, SORTED_COUNTRIES } from '../../countries.ts';
@@ -33,6 +33,14 @@ export function CountriesField({
     onChange(setMembership(selectedCodes, [code], isSelected));
   }
 
+  /** Enter adds the first suggestion, where it would otherwise submit the form. */
+  function handleSearchKey(event: KeyboardEvent): void {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    if (suggestions[0]) setSelected(suggestions[0].code, true);
+    setSearch('');
+  }
+
   return (
     <ChipGroup
       label="Countries"
@@ -44,6 +52,7 @@ export function CountriesField({
         label="Add a country"
         placeholder="Add a country"
         value={search}
+        onKeyDown={handleSearchKey}
         onChange={(event) => setSearch(event.target.value)}
       />
       {countries.map(({ code, name }) => (

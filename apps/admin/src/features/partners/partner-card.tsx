@@ -14,7 +14,10 @@ import { useAudience } from './use-audience.ts';
 
 function describeAsset({ assetId, minAmount, maxAmount, fixedFee, feeRate }: PartnerAsset): [string, string] {
   const limits = `${formatDecimal(minAmount)} to ${formatDecimal(maxAmount)}`;
-  return [getAssetCode(assetId), `${limits} · fee ${formatDecimal(fixedFee)} + ${toPercent(feeRate)}%`];
+  const fees = [formatDecimal(fixedFee), `${toPercent(feeRate)}%`].filter(
+    (fee) => !['0', '0%'].includes(fee),
+  );
+  return [getAssetCode(assetId), `${limits} · ${fees.length > 0 ? `fee ${fees.join(' + ')}` : 'no fee'}`];
 }
 
 export function PartnerCard({ partner, assets }: { partner: Partner; assets: Asset[] }): ReactNode {

@@ -13,15 +13,15 @@ export function RateRow({ rate, assets }: { rate: FiatRate; assets: Asset[] }): 
   const now = useNetworkTime();
   const [isEditing, setIsEditing] = useState(false);
   const { assetId, currency } = rate;
+  const age = formatDuration(rate.updatedAt, now);
   const pairName = `${getAssetCode(assetId)} in ${currency}`;
 
   return (
     <ListRow
       title={`${formatDecimal(rate.rate)} ${currency}`}
-      caption={`Set ${formatDuration(rate.updatedAt, now)} ago`}
+      caption={isRateFresh(rate, now) ? `Set ${age} ago` : <Pill tone="warning">Expired · {age} old</Pill>}
       trailing={
         <Row gap="none">
-          {!isRateFresh(rate, now) && <Pill tone="warning">Expired</Pill>}
           <IconButton icon={IoCreateOutline} label={`Edit ${pairName}`} onClick={() => setIsEditing(true)} />
           <RemoveButton
             itemName={pairName}
