@@ -6,7 +6,11 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{packages,dev}/*/{src,test}/**/*.test.ts', 'apps/{server,admin}/src/**/*.test.ts'],
+          include: [
+            '{packages,dev}/*/{src,test}/**/*.test.ts',
+            'apps/{server,admin}/src/**/*.test.ts',
+            'e2e/hermes/*.test.ts',
+          ],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
