@@ -96,7 +96,7 @@ describe('uploading', () => {
   });
 
   it.each([
-    [5001, 5000],
+    [4001, 4000],
     [16_001, 1],
   ])('refuses an image of %i × %i pixels', async (width, height) => {
     const response = await postFile(createFile(await createImage(width, height).png().toBuffer()));

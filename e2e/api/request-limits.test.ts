@@ -1,25 +1,35 @@
 import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { request as createRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createHttpClient, type HttpClient, startTestStack, type TestStack } from '@tramo/dev-stack';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 const GENERAL_LIMIT = 150;
 const SIGN_IN_LIMIT = 10;
 
+const temporaryDirectory = mkdtempSync(join(tmpdir(), 'tramo-uploads-'));
 let stack: TestStack;
+let token: string;
 let clients: HttpClient[];
 
 beforeAll(async () => {
   stack = await startTestStack({
     environment: {
+      TMPDIR: temporaryDirectory,
       TRUST_PROXY_HOPS: '1',
       RATE_LIMIT_PER_MINUTE: String(GENERAL_LIMIT),
       SIGN_IN_RATE_LIMIT_PER_MINUTE: String(SIGN_IN_LIMIT),
     },
   });
+  ({ token } = await stack.createUser());
   clients = [stack.http, createHttpClient((await stack.addServer()).url)];
 });
-afterAll(() => stack.stop());
+afterAll(async () => {
+  await stack.stop();
+  rmSync(temporaryDirectory, { recursive: true });
+});
 
 const SIGN_IN_REQUEST = { method: 'POST', url: '/auth/verify', data: {} };
 const GENERAL_REQUEST = { method: 'GET', url: '/profile' };
@@ -86,22 +96,61 @@ describe('size limits', () => {
 
     expect(response.data).toMatchObject({ statusCode: 413, code: 'too_large' });
   });
+});
 
-  it('refuses an oversized upload before its body is sent', async ({ onTestFinished }) => {
-    const { token } = await stack.createUser();
+describe('uploads', () => {
+  const PART_HEADER = '--x\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
+
+  function listTemporaryFiles() {
+    return readdirSync(temporaryDirectory, { withFileTypes: true }).filter((entry) => entry.isFile());
+  }
+
+  function startUpload(headers: object = {}) {
     const request = createRequest(`${stack.apiUrl}/milestones/${crypto.randomUUID()}/evidence`, {
       method: 'POST',
       headers: {
         Authorization: `Bearer ${token}`,
         'Content-Type': 'multipart/form-data; boundary=x',
-        'Content-Length': 1e9,
+        ...headers,
       },
     });
     onTestFinished(() => void request.destroy());
+    return { request, status: once(request, 'response').then(([response]) => response.statusCode) };
+  }
+
+  it('refuses a declared excess before the body is sent', async () => {
+    const { request, status } = startUpload({ 'Content-Length': 1e9 });
 
     request.flushHeaders();
 
-    const [response] = await once(request, 'response');
-    expect(response.statusCode).toBe(413);
+    expect(await status).toBe(413);
+  });
+
+  it('refuses a truncated multipart body', async () => {
+    const { request, status } = startUpload();
+
+    request.end(`${PART_HEADER}%PDF`);
+
+    expect(await status).toBe(400);
+  });
+
+  it('deletes the temporary file of a refused upload', async () => {
+    const { request, status } = startUpload();
+
+    request.end(`${PART_HEADER}%PDF\r\n--x--\r\n`);
+
+    expect(await status).toBe(404);
+    await expect.poll(listTemporaryFiles).toEqual([]);
+  });
+
+  it('deletes the temporary file of an interrupted upload', async () => {
+    const { request, status } = startUpload();
+    request.write(PART_HEADER.padEnd(1000));
+    await expect.poll(listTemporaryFiles).toHaveLength(1);
+
+    request.destroy();
+
+    await expect(status).rejects.toThrow();
+    await expect.poll(listTemporaryFiles).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import {
+  createAcceptedAgreement,
   createDraftAgreement,
   createHttpClient,
   DEV_KEYS,
@@ -155,6 +156,27 @@ describe('the process', () => {
     url.pathname += '_missing';
 
     await expect(startServer({ DATABASE_URL: url.href })).rejects.toThrow('DATABASE_URL is not usable');
+  });
+
+  it('refuses an RPC server of another network', async () => {
+    await expect(startServer({ STELLAR_NETWORK_PASSPHRASE: 'Another network' })).rejects.toThrow(
+      'STELLAR_NETWORK_PASSPHRASE differs',
+    );
+  });
+
+  it('leaves a task to the process that holds its lock, and takes over when that one ends', async () => {
+    const { client, agreement } = await createAcceptedAgreement(stack);
+    const lockHolder = await stack.database.connect();
+    await lockHolder.query(`SELECT pg_advisory_lock(hashtextextended('task:indexer', 0))`);
+    await client.confirmTransaction(await client.signFunding(agreement));
+    const laterLedger = stack.network.getLedgerSequence() + 5;
+    await expect.poll(() => stack.network.getLedgerSequence()).toBeGreaterThan(laterLedger);
+    const whileLocked = await client.getAgreement(agreement.id);
+
+    lockHolder.release(true);
+
+    expect(whileLocked.status).toBe('Funding');
+    await expect.poll(async () => (await client.getAgreement(agreement.id)).status).toBe('Protected');
   });
 
   it('keeps serving and indexing after its database connections are dropped', async () => {

@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import {
+  BadRequestException,
   type CallHandler,
   type ExecutionContext,
   Injectable,
@@ -32,6 +33,8 @@ export class EvidenceUploadInterceptor extends DiskFileInterceptor {
       const result = await super.intercept(context, next);
       return result.pipe(finalize(() => request.file && rm(request.file.path, { force: true })));
     } catch (error) {
+      // A phone that loses its connection mid-upload is not a server fault.
+      if (request.readableAborted) throw new BadRequestException();
       throw error instanceof PayloadTooLargeException ? createFileTooLargeError() : error;
     }
   }

@@ -3,12 +3,12 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiException } from '../common/api.exception.ts';
 
-const MAX_MEGAPIXELS = 25;
+const MAX_MEGAPIXELS = 16;
 const MAX_SIDE_PIXELS = 16_000;
 const QUALITY = 85;
 
-/** A decoded image takes up to 100 MB, so the number decoded at once bounds the server's memory. */
-const limitConcurrency = pLimit(2);
+/** Re-encoding takes up to 18 bytes per pixel, so one image at a time bounds the server's memory. */
+const limitConcurrency = pLimit(1);
 
 // Each file is read once, so libvips's cache would only hold memory and file descriptors.
 sharp.cache(false);

@@ -20,6 +20,9 @@ export interface RepeatingTask {
   run: (signal: AbortSignal) => Promise<unknown>;
 }
 
+/** During an outage a task fails several times a second. The metric counts every failure. */
+const FAILURE_LOG_INTERVAL_MS = 10_000;
+
 const runDuration = new Histogram({
   name: 'tramo_task_duration_seconds',
   help: 'Duration of one run of a repeating task.',
@@ -66,6 +69,7 @@ export class TasksService implements OnModuleDestroy {
   /** Rejects with the abort reason at shutdown. */
   private async repeatTask(task: RepeatingTask): Promise<void> {
     const { signal } = this.shutdown;
+    let lastLoggedMs = 0;
     for (;;) {
       try {
         if (task.isPerProcess) await this.runTask(task);
@@ -73,7 +77,10 @@ export class TasksService implements OnModuleDestroy {
       } catch (error) {
         signal.throwIfAborted();
         failureCount.inc({ task: task.name });
-        this.logger.error(`Task ${task.name} failed`, error);
+        if (Date.now() - lastLoggedMs >= FAILURE_LOG_INTERVAL_MS) {
+          lastLoggedMs = Date.now();
+          this.logger.error(`Task ${task.name} failed`, error);
+        }
       }
       await sleep(task.intervalMs ?? this.config.TASK_INTERVAL_MS, undefined, { signal });
     }
