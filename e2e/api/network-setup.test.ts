@@ -103,11 +103,16 @@ describe('prepareNetwork', () => {
 
 describe('the network setup command', () => {
   function runCommand(overrides: NodeJS.ProcessEnv = {}) {
+    const arbiterAccount = Keypair.random().publicKey();
+    const arbiterSigner = Keypair.random();
+    network.fundAccount(arbiterAccount, toStroops('2'));
+    network.addSigner(arbiterAccount, arbiterSigner.publicKey());
     const env = {
       PUBLIC_URL: 'https://tramo.example',
       STELLAR_RPC_URL: network.url,
       STELLAR_NETWORK_PASSPHRASE: passphrase,
-      ARBITER_ACCOUNT: Keypair.random().publicKey(),
+      ARBITER_ACCOUNT: arbiterAccount,
+      ARBITER_SIGNER_SECRET: arbiterSigner.secret(),
       FEE_ACCOUNT: options.feeAccount,
       FEE_SIGNER_SECRET: options.feeSignerSecret,
       CHANNEL_SECRET: options.channelSecret,
@@ -137,6 +142,13 @@ describe('the network setup command', () => {
         'EXPO_PUBLIC_API_URL=https://tramo.example',
       ]),
     );
+  });
+
+  it('names a secret that cannot sign for the arbiter account', async () => {
+    await expect(runCommand({ ARBITER_SIGNER_SECRET: Keypair.random().secret() })).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('ARBITER_SIGNER_SECRET cannot sign for ARBITER_ACCOUNT'),
+    });
   });
 
   it('names a missing setting', async () => {

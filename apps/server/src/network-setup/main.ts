@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { toDecimal } from '@tramo/domain';
 import { configSchema } from '../config/config.ts';
+import { assertOperatorSigners } from './operator-signers.ts';
 import { prepareNetwork } from './prepare-network.ts';
 
 const settingsSchema = configSchema.pick({
@@ -8,6 +9,7 @@ const settingsSchema = configSchema.pick({
   STELLAR_RPC_URL: true,
   STELLAR_NETWORK_PASSPHRASE: true,
   ARBITER_ACCOUNT: true,
+  ARBITER_SIGNER_SECRET: true,
   FEE_ACCOUNT: true,
   FEE_SIGNER_SECRET: true,
   CHANNEL_SECRET: true,
@@ -32,6 +34,7 @@ async function runCommand(wasmPath: string | undefined): Promise<void> {
     channelSecret: settings.CHANNEL_SECRET,
     channelCount: settings.CHANNEL_COUNT,
   });
+  await assertOperatorSigners(settings);
 
   console.log(`# Escrow code: ${result.wasWasmUploaded ? 'uploaded' : 'already present'}
 # XLM asset contract: ${result.wasNativeContractDeployed ? 'deployed' : 'already present'}

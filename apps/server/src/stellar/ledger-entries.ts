@@ -1,4 +1,4 @@
-import { scValToNative, type xdr } from '@stellar/stellar-sdk';
+import { scValToNative, StrKey, type xdr } from '@stellar/stellar-sdk';
 import type { LedgerRead } from './rpc-types.ts';
 
 const AUTH_REQUIRED_FLAG = 1;
@@ -56,6 +56,18 @@ export function parseAccount({ data }: LedgerRead): AccountState {
     isAuthRevocable: (flags & AUTH_REVOCABLE_FLAG) !== 0,
     isClawbackEnabled: (flags & AUTH_CLAWBACK_ENABLED_FLAG) !== 0,
   };
+}
+
+/** Returns the public keys whose signature alone reaches the account's medium threshold. */
+export function parseSigners({ data }: LedgerRead): string[] {
+  assertEntryType(data, 'account');
+  const { accountId, signers, thresholds } = data.value;
+  const [masterWeight = 0, , mediumThreshold = 0] = thresholds.value;
+  return [{ key: accountId, weight: masterWeight }, ...signers].flatMap(({ key, weight }) => {
+    const isEd25519 = key.type === 'publicKeyTypeEd25519' || key.type === 'signerKeyTypeEd25519';
+    const hasWeight = weight >= Math.max(mediumThreshold, 1);
+    return isEd25519 && hasWeight ? StrKey.encodeEd25519PublicKey(key.value.value) : [];
+  });
 }
 
 export function parseTrustline({ data }: LedgerRead): TrustlineState {

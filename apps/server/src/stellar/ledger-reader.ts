@@ -8,6 +8,7 @@ import {
   parseAccount,
   parseContractBalance,
   parseDataValue,
+  parseSigners,
   parseTrustline,
   parseTtl,
   type TrustlineState,
@@ -53,6 +54,10 @@ export class LedgerReader {
 
   getAccounts(publicKeys: string[]): Promise<(AccountState | null)[]> {
     return this.readEntries(publicKeys.map(buildAccountKey), parseAccount);
+  }
+
+  getSigners(publicKey: string): Promise<string[] | null> {
+    return this.readEntry(buildAccountKey(publicKey), parseSigners);
   }
 
   /** `assetId` must be an issued asset; the XLM balance is part of the account. */
