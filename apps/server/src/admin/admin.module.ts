@@ -19,6 +19,7 @@ import { CasesController } from './cases/cases.controller.ts';
 import { CasesService } from './cases/cases.service.ts';
 import { DecisionEntity } from './cases/decision.entity.ts';
 import { DecisionsService } from './cases/decisions.service.ts';
+import { OperationsMetricsService } from './operations/operations-metrics.service.ts';
 import { OperationsController } from './operations/operations.controller.ts';
 import { OperationsService } from './operations/operations.service.ts';
 import { PartnersController } from './partners/partners.controller.ts';
@@ -57,6 +58,7 @@ import { RulesService } from './rules/rules.service.ts';
     CaseQueuesService,
     CasesService,
     DecisionsService,
+    OperationsMetricsService,
     OperationsService,
     PartnersService,
     RatesService,
