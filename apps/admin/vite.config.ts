@@ -21,5 +21,5 @@ export default defineConfig({
   base: '/console/',
   plugins: [react(), copyPdfResources],
   // The Content-Security-Policy allows no data: URLs, so no asset may be inlined.
-  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800 },
+  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800, sourcemap: true },
 });
