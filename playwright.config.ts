@@ -27,5 +27,6 @@ export default defineConfig({
     { name: 'app', testDir: 'e2e/app' },
     { name: 'console', testDir: 'e2e/console' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'bench', testDir: 'bench', timeout: 600_000 },
   ],
 });

@@ -73,7 +73,8 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'agreements' }],
     './plugins/with-recents-cover',
     'expo-font',
-    'expo-localization',
+    // The interface is in English, so it must not be mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
 };

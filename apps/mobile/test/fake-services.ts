@@ -50,7 +50,7 @@ export function registerFakeServices() {
     secureStorage: createMemoryStorage(),
     deviceUnlock: {
       getType: jest.fn(async (): Promise<DeviceUnlockType> => 'face'),
-      authenticate: jest.fn(async () => true),
+      authenticate: jest.fn(async (): Promise<boolean> => true),
     },
     random: {
       getBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
 
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),
 );

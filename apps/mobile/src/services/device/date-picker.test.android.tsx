@@ -1,16 +1,18 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import { DatePicker } from './date-picker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+
 it('opens the system dialog once, also when the screen renders again', () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  const createPicker = () => (
+  const createPicker = (): ReactElement => (
     <DatePicker title="Deadline" value={new Date()} onSelect={jest.fn()} onDismiss={jest.fn()} />
   );
 
   render(createPicker());
   screen.rerender(createPicker());
 
-  expect(openDialog).toHaveBeenCalledTimes(1);
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
