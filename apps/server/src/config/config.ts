@@ -85,14 +85,25 @@ export type Config = Readonly<z.output<typeof configSchema>>;
 
 export class ConfigError extends Error {
   constructor(problems: string[]) {
-    super(['The server cannot start:', ...problems].join('\n  '));
+    super(['Invalid configuration:', ...problems].join('\n  '));
   }
 }
 
 /** Throws a ConfigError that names every missing, invalid or unsafe setting, and never quotes a value. */
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  const config = parseSettings(configSchema, environment);
+  const problems = findUnsafeSettings(config);
+  if (problems.length > 0) throw new ConfigError(problems);
+  return config;
+}
+
+/** Trims each variable of `environment`, treats an empty one as unset, and validates them against `schema`. */
+export function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
   const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = configSchema.safeParse(Object.fromEntries(entries));
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (!result.success) {
     throw new ConfigError(
       result.error.issues.map(({ path, message }) => {
@@ -101,8 +112,6 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
       }),
     );
   }
-  const problems = findUnsafeSettings(result.data);
-  if (problems.length > 0) throw new ConfigError(problems);
   return result.data;
 }
 
