@@ -60,6 +60,7 @@ test('new agreement', async ({ stack, openPhone }) => {
   await pressButton(page, 'New agreement');
   await captureScene(page, 'new-basics', 'Paid in');
   await submitBasics(page, 'Oak counter and shelves', 'USDC');
+  await captureScene(page, 'new-milestones-empty', 'Add milestone');
   await pressButton(page, 'Continue');
   await captureScene(page, 'new-milestones-invalid', 'Check milestone 1');
   await fillMilestone(page, { amount: '250', day: getFutureDay(stack, 14) });

@@ -50,7 +50,7 @@ const STEP_TEXTS: Record<NextStepKind, (values: StepValues) => NextStepText> = {
   }),
   deliver: ({ isViewerTurn, dueDay, dueTime, timeLeft }) => ({
     summary: isViewerTurn ? `Deliver by ${dueDay}` : `Delivery due ${dueDay}`,
-    title: isViewerTurn ? `${timeLeft} left to deliver` : 'Waiting for the provider to deliver',
+    title: isViewerTurn ? `${timeLeft} left to deliver` : 'The provider’s turn to deliver',
     detail: `Due ${dueTime}`,
   }),
   deliverLate: ({ isViewerTurn, dueTime, timeLeft }) => ({

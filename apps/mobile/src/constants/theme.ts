@@ -105,6 +105,7 @@ export const SIZES = {
   thumbnail: 92,
   progressRing: 112,
   textArea: 112,
+  compactTextArea: 72,
   stepIndicator: 120,
   qrCode: 208,
   compactQrCode: 144,

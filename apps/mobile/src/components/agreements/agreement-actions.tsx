@@ -49,14 +49,21 @@ export function AgreementActions({ agreement }: { agreement: Agreement }): React
     return <MilestoneButtons agreement={agreement} milestone={milestone} />;
   }
 
-  const isViewerTurn = step.actor === role;
+  const openMilestone = (index: number): void => router.navigate(getMilestoneRoute(agreement.id, index));
+  if (step.actor === role) {
+    return (
+      <Button
+        label={milestone.deliveredAt ? 'Review delivery' : 'Take back or pay'}
+        onPress={() => openMilestone(milestone.index)}
+      />
+    );
+  }
+  const disputedMilestone = agreement.milestones.find(({ status }) => status === 'Disputed');
   return (
     <Button
-      label={
-        isViewerTurn && milestone.deliveredAt ? 'Review delivery' : `View milestone ${milestone.index + 1}`
-      }
-      variant={isViewerTurn ? 'primary' : 'secondary'}
-      onPress={() => router.navigate(getMilestoneRoute(agreement.id, milestone.index))}
+      label={disputedMilestone ? 'View dispute' : `View milestone ${milestone.index + 1}`}
+      variant="secondary"
+      onPress={() => openMilestone((disputedMilestone ?? milestone).index)}
     />
   );
 }

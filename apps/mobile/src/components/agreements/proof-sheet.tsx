@@ -37,10 +37,12 @@ export function ProofSheet({
             <Address address={contractId} />
           </KeyValueRow>
         ) : null}
-        <TransactionHashRow
-          label={`Deposit · ${format.formatDateTime(escrow.fundedAt)}`}
-          hash={escrow.fundingTxHash}
-        />
+        {escrow.fundingTxHash ? (
+          <TransactionHashRow
+            label={`Deposit · ${format.formatDateTime(escrow.fundedAt)}`}
+            hash={escrow.fundingTxHash}
+          />
+        ) : null}
       </RowGroup>
       <RowGroup>
         <ListRow

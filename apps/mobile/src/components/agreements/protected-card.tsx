@@ -68,7 +68,7 @@ export function ProtectedCard({ agreement, escrow, onPress }: ProtectedCardProps
                 Funds protected
               </Text>
               <Text variant="caption" color="onProtectedSecondary">
-                Confirmed on the network · {format.formatShortDate(escrow.fundedAt, now)}
+                Confirmed on the network&nbsp;· {format.formatShortDate(escrow.fundedAt, now)}
               </Text>
             </View>
             <Icon name="chevron-forward" size="small" color="onProtectedSecondary" />
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  figure: { maxWidth: '100%' },
 });

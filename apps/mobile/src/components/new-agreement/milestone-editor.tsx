@@ -2,7 +2,7 @@ import { getAssetCode, TEXT_RULES, type FieldErrors } from '@tramo/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasMilestoneText, type MilestoneDraft, type OfferedDraft } from '../../agreements/agreement-draft';
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { updateAgreementDraft } from '../../stores/agreement-draft-store';
 import { Card, IconCircle, RowContent, Text, TextField } from '../ui';
 import { DeadlineField } from './deadline-field';
@@ -45,11 +45,13 @@ export function MilestoneEditor({
   );
   return (
     <Card>
-      <RowContent
-        leading={<IconCircle text={String(index + 1)} tone="accent" />}
-        title={`Milestone ${index + 1}`}
-        trailing={draft.milestones.length > 1 && removeButton}
-      />
+      {draft.milestones.length > 1 && (
+        <RowContent
+          leading={<IconCircle text={String(index + 1)} tone="accent" />}
+          title={`Milestone ${index + 1}`}
+          trailing={removeButton}
+        />
+      )}
       <View style={styles.fields}>
         <TextField
           isInset
@@ -64,8 +66,9 @@ export function MilestoneEditor({
         <TextField
           isInset
           multiline
+          style={styles.deliverables}
           label="Deliverables"
-          placeholder="What exactly will be handed over? A dispute is decided on these words."
+          placeholder="What exactly will be handed over?"
           value={milestone.deliverables}
           onChangeText={(deliverables) => updateMilestone({ deliverables })}
           error={getError('deliverables')}
@@ -100,5 +103,6 @@ export function MilestoneEditor({
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
+  deliverables: { minHeight: SIZES.compactTextArea },
   assetCode: { paddingRight: SPACING.md },
 });

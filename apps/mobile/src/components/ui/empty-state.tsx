@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICON_SIZES, RADII, SIZES, SPACING, TONES, type Tone } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useTheme } from '../../hooks/use-theme';
 import { Button } from './button';
 import { Circle } from './circle';
@@ -30,10 +31,11 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { foreground, background } = tone === 'neutral' ? NEUTRAL_COLORS : TONES[tone];
-  const ringStyle = [styles.ring, { borderColor: colors.fill }];
+  const ringStyle = [styles.ring, isCompact && styles.compactRing, { borderColor: colors.fill }];
   return (
-    <FadeIn style={styles.state}>
+    <FadeIn style={[styles.state, isCompact && styles.compactState]}>
       <View style={ringStyle}>
         <View style={ringStyle}>
           <Circle diameter={SIZES.heroIcon} color={background}>
@@ -66,6 +68,8 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   ring: { padding: SPACING.lg, borderRadius: RADII.full, borderWidth: SIZES.border },
+  compactState: { gap: SPACING.md, padding: 0 },
+  compactRing: { padding: SPACING.sm },
   texts: { alignSelf: 'stretch', gap: SPACING.sm },
   actions: { minWidth: '72%', maxWidth: '100%', gap: SPACING.sm },
 });
