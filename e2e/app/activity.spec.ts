@@ -79,7 +79,10 @@ test('pages to the start of the history with no item skipped while a new one arr
   async function scrollUntilSeen(amount: string) {
     await expect(async () => {
       await page.mouse.wheel(0, 300);
-      for (const text of await page.getByText(/^\+\d+$/).allTextContents()) seenAmounts.add(text.slice(1));
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      // The list recycles its cells, so all of them are read in one step.
+      for (const text of (await page.innerText('body')).match(/^\+\d+$/gm) ?? [])
+        seenAmounts.add(text.slice(1));
       expect(seenAmounts).toContain(amount);
     }).toPass({ intervals: [100] });
   }

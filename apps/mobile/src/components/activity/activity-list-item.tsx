@@ -1,14 +1,15 @@
 import { getAssetCode } from '@tramo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ActivityRow } from '../../activity/activity-rows';
 import { describeActivity } from '../../activity/activity-text';
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { cacheActivityItem } from '../../hooks/use-activity-queries';
 import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFormat } from '../../hooks/use-format';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useTheme } from '../../hooks/use-theme';
 import { truncateAmount } from '../../utils/truncate-amount';
 import { Divider, ListRow, SectionLabel } from '../ui';
@@ -16,7 +17,7 @@ import { Divider, ListRow, SectionLabel } from '../ui';
 export function ActivityListItem({ row, now }: { row: ActivityRow; now: Date }): ReactNode {
   const { colors } = useTheme();
   const { formatAmount, formatDay, formatTime } = useFormat();
-  const isCompact = useWindowDimensions().width < SIZES.compactScreenWidth;
+  const isCompact = useIsCompact();
   const maskAmount = useBalanceMask();
   const { item, day, isFirstOfDay, isLastOfDay } = row;
   const { title, icon, tone, subject, sign, amountColor } = describeActivity(item);
