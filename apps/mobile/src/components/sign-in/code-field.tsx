@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderWidth: SIZES.focusBorder,
   },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02 },
+  input: { opacity: 0.02, outlineStyle: 'solid', outlineWidth: 0 },
 });
