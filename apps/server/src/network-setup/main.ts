@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { toDecimal } from '@tramo/domain';
-import { configSchema } from '../config/config.ts';
+import { configSchema, parseSettings } from '../config/config.ts';
 import { assertOperatorSigners } from './operator-signers.ts';
 import { prepareNetwork } from './prepare-network.ts';
 
@@ -19,11 +19,7 @@ const settingsSchema = configSchema.pick({
 
 async function runCommand(wasmPath: string | undefined): Promise<void> {
   if (!wasmPath) throw new Error('Pass the path of escrow.wasm as the first argument');
-  const { data: settings, error } = settingsSchema.safeParse(process.env, {
-    error: ({ input }) => (input === undefined ? 'is required' : undefined),
-  });
-  if (error)
-    throw new Error(error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'));
+  const settings = parseSettings(settingsSchema, process.env);
 
   const result = await prepareNetwork({
     rpcUrl: settings.STELLAR_RPC_URL,
