@@ -259,6 +259,20 @@ describe('the operations report', () => {
     });
   });
 
+  it('is exported as metrics', async () => {
+    const metrics = await readBody(createHttpClient(stack.apiUrl, OPERATOR_API_TOKEN).get('/metrics'));
+
+    expect(metrics).toMatch(/^tramo_fee_account_balance_xlm [1-9]/m);
+  });
+
+  it('exports an RPC outage as a metric', async () => {
+    stack.network.setRpcFault(() => 'unavailable');
+
+    const metrics = await readBody(createHttpClient(stack.apiUrl, OPERATOR_API_TOKEN).get('/metrics'));
+
+    expect(metrics).toContain('\ntramo_rpc_up 0');
+  });
+
   it('still answers while the RPC server is down', async () => {
     stack.network.setRpcFault(() => 'unavailable');
 
