@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { RESULTS_DIRECTORY } from './e2e/support/directories.ts';
 
@@ -15,6 +16,8 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   outputDir: RESULTS_DIRECTORY,
   forbidOnly: Boolean(process.env.CI),
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each API test file runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       {
         test: {
