@@ -46,8 +46,14 @@ export async function callContract(
   return (await new SdkClient(stack.network).invokeHostFunction(getSdkKeypair(user), operation)).hash;
 }
 
-/** Waits until everything that has happened on the network is indexed. */
+/** Keeps the indexer from reading events until `waitForIndexer`. */
+export function blockIndexer({ network }: TestStack) {
+  network.setRpcFault((method) => (method === 'getEvents' ? 'unavailable' : undefined));
+}
+
+/** Ends any RPC fault, and waits until everything that has happened on the network is indexed. */
 export async function waitForIndexer({ network, database }: TestStack) {
+  network.setRpcFault(null);
   network.closeLedger();
   const ledger = network.getLedgerSequence();
   await waitUntil(`ledger ${ledger} is indexed`, async () => {

@@ -5,6 +5,7 @@ import { findReceiveProblem, toIssuedHolding, toNativeHolding } from './holding.
 const ACCOUNT = {
   balance: toStroops('10'),
   sequence: 1n,
+  lastModifiedLedger: 1,
   subentryCount: 0,
   sponsoringCount: 0,
   sponsoredCount: 0,

@@ -9,6 +9,7 @@ const TRUSTLINE_AUTHORIZED_FLAG = 1;
 export interface AccountState {
   balance: bigint;
   sequence: bigint;
+  lastModifiedLedger: number;
   subentryCount: number;
   sponsoringCount: number;
   sponsoredCount: number;
@@ -39,7 +40,7 @@ export interface EntryTtl {
   remainingLedgers: number;
 }
 
-export function parseAccount({ data }: LedgerRead): AccountState {
+export function parseAccount({ data, lastModifiedLedger }: LedgerRead): AccountState {
   assertEntryType(data, 'account');
   const { balance, seqNum, numSubEntries, flags, ext } = data.value;
   const extensionV1 = ext.value;
@@ -47,6 +48,7 @@ export function parseAccount({ data }: LedgerRead): AccountState {
   return {
     balance,
     sequence: seqNum,
+    lastModifiedLedger,
     subentryCount: numSubEntries,
     sponsoringCount: extensionV2?.numSponsoring ?? 0,
     sponsoredCount: extensionV2?.numSponsored ?? 0,

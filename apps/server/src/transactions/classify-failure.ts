@@ -1,5 +1,6 @@
 import type { xdr } from '@stellar/stellar-sdk';
 import type { FailureCode } from './failure-codes.ts';
+import type { TransactionEntity } from './transaction.entity.ts';
 
 const CODES_BY_RESULT: Record<string, FailureCode> = {
   txTooLate: 'expired',
@@ -23,8 +24,7 @@ const CODES_BY_RESULT: Record<string, FailureCode> = {
   invokeHostFunctionTrapped: 'contract_rejected',
 };
 
-/** In a fee bump, the fee and any new reserve are the fee account's, not the user's. */
-const FEE_ACCOUNT_RESULTS = ['txInsufficientBalance', 'createAccountLowReserve', 'changeTrustLowReserve'];
+const LOW_RESERVE_RESULTS = ['createAccountLowReserve', 'changeTrustLowReserve'];
 
 /** Errors of the Stellar Asset Contract, which a failed transfer passes through the escrow contract. */
 const CODES_BY_ASSET_ERROR: Record<number, FailureCode> = {
@@ -44,9 +44,15 @@ function listResultNames(result: xdr.TransactionResultResult | xdr.InnerTransact
   );
 }
 
-export function classifyResult({ result }: xdr.TransactionResult, isFeeBump: boolean): FailureCode {
+export function classifyResult(
+  { result }: xdr.TransactionResult,
+  { type, feePayer }: Pick<TransactionEntity, 'type' | 'feePayer'>,
+): FailureCode {
   const names = listResultNames(result);
-  if (isFeeBump && names.some((name) => FEE_ACCOUNT_RESULTS.includes(name))) return 'fee_account_empty';
+  const lacksCoveredFee = feePayer === 'operator' && names.includes('txInsufficientBalance');
+  const lacksSponsoredReserve =
+    type === 'activate' && names.some((name) => LOW_RESERVE_RESULTS.includes(name));
+  if (lacksCoveredFee || lacksSponsoredReserve) return 'fee_account_empty';
   const [code = 'unknown'] = names.flatMap((name) => CODES_BY_RESULT[name] ?? []);
   return code;
 }

@@ -83,7 +83,8 @@ export class SubmissionService {
       if (prepared.status !== 'Prepared') return false;
 
       const signed = this.completeEnvelope(prepared, signer, signature);
-      if (prepared.feePayer === 'operator') await this.coverage.assertWithinLimits(manager, prepared);
+      if (prepared.feePayer === 'operator' && !(await this.coverage.reserveFee(manager, prepared)))
+        throw createFeeNotCoveredError();
       await manager.update(TransactionEntity, hash, {
         ...signed,
         status: 'Pending',
@@ -109,4 +110,10 @@ export class SubmissionService {
 function createPendingError(): ApiException {
   const message = 'Another transaction is still being confirmed. Wait a few seconds, then try again.';
   return new ApiException(409, 'transaction_pending', message);
+}
+
+function createFeeNotCoveredError(): ApiException {
+  const message =
+    'Tramo can’t cover the network fee right now. Nothing was sent. Review it again to see the fee.';
+  return new ApiException(409, 'fee_not_covered', message);
 }

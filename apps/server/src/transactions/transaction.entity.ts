@@ -95,7 +95,7 @@ export class TransactionEntity {
   @Column('text')
   envelope: string;
 
-  /** The bytes of every submission, with the fee bump if there is one; null while Prepared. */
+  /** The bytes to send, with the latest fee bump if there is one; null while Prepared. */
   @Column('text', { nullable: true })
   signedEnvelope: string | null;
 
@@ -117,6 +117,7 @@ export class TransactionEntity {
   @TimeColumn()
   expiresAt: Date;
 
+  /** When `signedEnvelope` was stored. */
   @TimeColumn({ nullable: true })
   submittedAt: Date | null;
 

@@ -21,6 +21,7 @@ import { SendQuotesService } from './preparation/send-quotes.service.ts';
 import { SendPreparer } from './preparation/send.preparer.ts';
 import { TransactionAssemblerService } from './preparation/transaction-assembler.service.ts';
 import { SubmissionService } from './submission.service.ts';
+import { BidRaiserService } from './submission/bid-raiser.service.ts';
 import { TransactionSenderService } from './submission/transaction-sender.service.ts';
 import { TransactionTrackerService } from './submission/transaction-tracker.service.ts';
 import { TransactionEntity } from './transaction.entity.ts';
@@ -37,6 +38,7 @@ import { TransactionsController } from './transactions.controller.ts';
   controllers: [TransactionsController],
   providers: [
     AssetPreparer,
+    BidRaiserService,
     ChannelPoolService,
     FeeCoverageService,
     FundPreparer,

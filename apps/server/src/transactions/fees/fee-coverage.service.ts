@@ -2,13 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { addDays } from '@tramo/domain';
 import { EntityManager } from 'typeorm';
 import { getSpendableXlm } from '../../accounts/holding.ts';
-import { ApiException } from '../../common/api.exception.ts';
 import { InjectConfig } from '../../config/config.module.ts';
 import type { Config } from '../../config/config.ts';
 import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import { LedgerReader } from '../../stellar/ledger-reader.ts';
 import { NetworkClock } from '../../stellar/network-clock.ts';
-import type { TransactionEntity } from '../transaction.entity.ts';
+import type { TransactionEntity, TransactionType } from '../transaction.entity.ts';
 
 type CoveredTransaction = Pick<TransactionEntity, 'type' | 'signer' | 'maxFee'>;
 
@@ -17,6 +16,11 @@ interface CoveredFees {
   signerTotal: bigint;
   allUsersTotal: bigint;
   pendingTotal: bigint;
+}
+
+/** Whether a user's transaction of `type` belongs to a funded agreement. */
+export function isAfterFunding(type: TransactionType): boolean {
+  return type !== 'send' && type !== 'fund' && type !== 'addAsset';
 }
 
 /** Limits the network fees that the fee account pays for users. */
@@ -30,6 +34,7 @@ export class FeeCoverageService {
   ) {}
 
   async canCoverFee(covered: CoveredTransaction): Promise<boolean> {
+    if (covered.maxFee > this.config.MAX_NETWORK_FEE) return false;
     const [fees, feeAccount] = await Promise.all([
       this.sumCoveredFees(this.manager, covered.signer),
       this.ledger.getAccount(this.config.FEE_ACCOUNT),
@@ -40,21 +45,18 @@ export class FeeCoverageService {
   }
 
   /**
-   * Preparing reserves nothing, so the limits are enforced at submission. The lock is held until
-   * `transaction`, which marks `covered` as pending, commits.
+   * Preparing reserves nothing, so this enforces the limits, and returns false if one is reached.
+   * The lock is held until `transaction`, which stores `covered` as pending, commits.
    */
-  async assertWithinLimits(transaction: EntityManager, covered: CoveredTransaction): Promise<void> {
+  async reserveFee(transaction: EntityManager, covered: CoveredTransaction): Promise<boolean> {
     await acquireTransactionLock(transaction, 'covered-fees');
-    if (this.isWithinLimits(covered, await this.sumCoveredFees(transaction, covered.signer))) return;
-    const message =
-      'Tramo can’t cover the network fee right now. Nothing was sent. Review it again to see the fee.';
-    throw new ApiException(409, 'fee_not_covered', message);
+    return this.isWithinLimits(covered, await this.sumCoveredFees(transaction, covered.signer));
   }
 
   private isWithinLimits({ type, maxFee }: CoveredTransaction, fees: CoveredFees): boolean {
     const { COVERED_FEE_DAILY_LIMIT, COVERED_FEE_DAILY_BUDGET } = this.config;
-    // Sends can be repeated at will, so they must not exhaust the budget that funded agreements depend on.
-    const budget = type === 'send' ? COVERED_FEE_DAILY_BUDGET / 2n : COVERED_FEE_DAILY_BUDGET;
+    // The other types can be repeated at will, and must not exhaust what funded agreements depend on.
+    const budget = isAfterFunding(type) ? COVERED_FEE_DAILY_BUDGET : COVERED_FEE_DAILY_BUDGET / 2n;
     return fees.signerTotal + maxFee <= COVERED_FEE_DAILY_LIMIT && fees.allUsersTotal + maxFee <= budget;
   }
 

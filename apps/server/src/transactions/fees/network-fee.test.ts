@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateNetworkFee } from './network-fee.ts';
+import { calculateNetworkFee, calculateRaisedFee } from './network-fee.ts';
 
 const SEND = { operationCount: 2, resourceFee: null };
 const CONTRACT_CALL = { operationCount: 1, resourceFee: 9_000n };
@@ -23,5 +23,19 @@ describe('calculateNetworkFee', () => {
 
   it('counts the operator’s fee bump as one more operation', () => {
     expect(calculateNetworkFee(CONTRACT_CALL, 'operator', createStats(100, 100)).maxFee).toBe(29_000n);
+  });
+});
+
+describe('calculateRaisedFee', () => {
+  it.each([
+    [100n, 10_000n],
+    [10_000n, 100_000n],
+    [400_000n, 1_000_000n],
+  ])('raises a bid of %d to %d', (bid, expectedBid) => {
+    expect(calculateRaisedFee(SEND, bid)?.inclusionFee).toBe(expectedBid);
+  });
+
+  it('stops at the maximum bid', () => {
+    expect(calculateRaisedFee(SEND, 1_000_000n)).toBeNull();
   });
 });

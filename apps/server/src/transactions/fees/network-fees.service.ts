@@ -5,7 +5,7 @@ import { ApiException } from '../../common/api.exception.ts';
 import { InjectConfig } from '../../config/config.module.ts';
 import type { Config } from '../../config/config.ts';
 import { RpcClient } from '../../stellar/rpc-client.ts';
-import { FeeCoverageService } from './fee-coverage.service.ts';
+import { FeeCoverageService, isAfterFunding } from './fee-coverage.service.ts';
 import { calculateNetworkFee, type NetworkFee, type TransactionCost } from './network-fee.ts';
 
 export interface NetworkFeeRequest extends TransactionCost {
@@ -25,11 +25,10 @@ export class NetworkFeesService {
 
   /** Decides who pays for a user's transaction and how much. The user pays whenever the operator cannot. */
   async quoteNetworkFee(request: NetworkFeeRequest): Promise<NetworkFee> {
-    const { MAX_NETWORK_FEE } = this.config;
     const stats = await this.rpc.getFeeStats();
     const userFee = calculateNetworkFee(request, 'user', stats);
     const coveredFee = calculateNetworkFee(request, 'operator', stats);
-    if (userFee.maxFee > MAX_NETWORK_FEE) {
+    if (userFee.maxFee > this.config.MAX_NETWORK_FEE) {
       throw new ApiException(
         503,
         'fee_too_high',
@@ -39,7 +38,6 @@ export class NetworkFeesService {
 
     const isCovered =
       isEligibleForCoverage(request, userFee.maxFee) &&
-      coveredFee.maxFee <= MAX_NETWORK_FEE &&
       (await this.coverage.canCoverFee({ ...request, maxFee: coveredFee.maxFee }));
     return isCovered ? coveredFee : userFee;
   }
@@ -47,5 +45,5 @@ export class NetworkFeesService {
 
 function isEligibleForCoverage({ type, assetId, spendableXlm }: NetworkFeeRequest, userFee: bigint): boolean {
   if (type === 'send') return assetId !== NATIVE_ASSET_ID && spendableXlm < userFee;
-  return type !== 'fund' && type !== 'addAsset';
+  return isAfterFunding(type);
 }

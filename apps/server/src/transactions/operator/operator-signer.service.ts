@@ -33,7 +33,11 @@ export class OperatorSignerService {
     const operationSources = transaction.operations.flatMap((operation) => operation.source ?? []);
     const sources = new Set([transaction.source, ...operationSources]);
     transaction.sign(...[...sources].flatMap((source) => this.signersByAccount.get(source) ?? []));
+    return this.wrapInFeeBump(transaction, inclusionFee);
+  }
 
+  /** `transaction` must be fully signed. `inclusionFee` is the bid per operation. */
+  wrapInFeeBump(transaction: Transaction, inclusionFee: bigint): FeeBump {
     const feeBump = TransactionBuilder.buildFeeBumpTransaction(
       this.config.FEE_ACCOUNT,
       inclusionFee.toString(),

@@ -6,9 +6,11 @@ import { RpcClient } from '../../stellar/rpc-client.ts';
 import type { AppliedTransaction, LedgerRange } from '../../stellar/rpc-types.ts';
 import { classifyResult } from '../classify-failure.ts';
 import { TransactionEntity } from '../transaction.entity.ts';
+import { isStalled } from './stall-timeout.ts';
 
 /** `failureCode` is null for a confirmed transaction. */
-type Outcome = Pick<TransactionEntity, 'failureCode' | 'feeCharged' | 'finishedAt'> & { ledger?: number };
+type Outcome = Pick<TransactionEntity, 'failureCode' | 'feeCharged' | 'finishedAt'> &
+  Partial<Pick<TransactionEntity, 'ledger' | 'feePayer' | 'feeBumpHash'>>;
 
 const outcomeCount = new Counter({
   name: 'tramo_transactions_total',
@@ -44,7 +46,7 @@ export class TransactionSenderService {
     await this.manager.decrement(TransactionEntity, { hash }, 'unrejectedSendCount', 1);
     const lookup = await this.rpc.getTransaction(hash);
     if (lookup.status !== 'NOT_FOUND') return;
-    const failureCode = classifyResult(errorResult, pending.feePayer === 'operator');
+    const failureCode = classifyResult(errorResult, pending);
     // A rejection is final only if every attempt got one: any other may be in a validator's queue.
     await this.storeOutcome(
       { hash, type: pending.type },
@@ -56,32 +58,35 @@ export class TransactionSenderService {
   /** Records the outcome of a pending transaction if the network has decided it, and returns whether it has. */
   async syncOutcome(transaction: TransactionEntity): Promise<boolean> {
     const lookup = await this.rpc.getTransaction(transaction.hash);
-    if (lookup.status === 'NOT_FOUND' && lookup.latest.closeTime <= transaction.expiresAt) return false;
-
     const outcome =
       lookup.status === 'NOT_FOUND'
-        ? await this.getExpiredOutcome(transaction, lookup)
+        ? await this.findUnappliedOutcome(transaction, lookup)
         : getAppliedOutcome(transaction, lookup);
-    await this.storeOutcome(transaction, outcome);
-    return true;
+    if (outcome) await this.storeOutcome(transaction, outcome);
+    return outcome !== null;
   }
 
-  /**
-   * NOT_FOUND proves a failure only if the RPC server retains every ledger since the transaction was built.
-   * After a longer outage, an unused sequence number is the only remaining proof.
-   */
-  private async getExpiredOutcome(transaction: TransactionEntity, range: LedgerRange): Promise<Outcome> {
-    const finishedAt = range.latest.closeTime;
-    const isProven =
-      range.oldest.closeTime <= transaction.createdAt || (await this.isSequenceUnused(transaction));
-    return isProven
-      ? { failureCode: 'expired', feeCharged: 0n, finishedAt }
-      : { failureCode: 'outcome_unknown', feeCharged: null, finishedAt };
-  }
+  /** Returns null while a transaction that is in none of the retained ledgers can still be applied. */
+  private async findUnappliedOutcome(
+    transaction: TransactionEntity,
+    { oldest, latest }: LedgerRange,
+  ): Promise<Outcome | null> {
+    const finishedAt = latest.closeTime;
+    const isExpired = finishedAt > transaction.expiresAt;
+    if (!isExpired && !isStalled(transaction, finishedAt)) return null;
 
-  private async isSequenceUnused({ source, sequence }: TransactionEntity): Promise<boolean> {
-    const account = await this.ledger.getAccount(source);
-    return account !== null && account.sequence < BigInt(sequence);
+    const account = await this.ledger.getAccount(transaction.source);
+    const isSequenceUnused = account !== null && account.sequence < BigInt(transaction.sequence);
+    // The account may come from a node that is ahead, so the lookup must have covered its last change.
+    const isSuperseded =
+      account !== null && !isSequenceUnused && account.lastModifiedLedger < latest.sequence;
+    if (!isExpired && !isSuperseded) return null;
+
+    // After an outage longer than retention, an unused sequence number is the only proof of failure.
+    const isProven = oldest.closeTime <= transaction.createdAt || isSequenceUnused;
+    if (isProven)
+      return { failureCode: isExpired ? 'expired' : 'stale_sequence', feeCharged: 0n, finishedAt };
+    return isExpired ? { failureCode: 'outcome_unknown', feeCharged: null, finishedAt } : null;
   }
 
   private async storeOutcome(
@@ -105,8 +110,11 @@ function getAppliedOutcome(
   transaction: TransactionEntity,
   { status, result, ledger }: AppliedTransaction,
 ): Outcome {
+  const isFeeBump = result.result.type.startsWith('txFeeBumpInner');
   return {
-    failureCode: status === 'SUCCESS' ? null : classifyResult(result, transaction.feePayer === 'operator'),
+    // After a raised bid, the network can still apply the user's original envelope.
+    ...(!isFeeBump && { feePayer: 'user', feeBumpHash: null }),
+    failureCode: status === 'SUCCESS' ? null : classifyResult(result, transaction),
     feeCharged: result.feeCharged,
     ledger: ledger.sequence,
     finishedAt: ledger.closeTime,

@@ -9,6 +9,8 @@ import { NetworkClock } from '../../stellar/network-clock.ts';
 import { RpcClient } from '../../stellar/rpc-client.ts';
 import { TasksService } from '../../tasks/tasks.service.ts';
 import { TransactionEntity } from '../transaction.entity.ts';
+import { BidRaiserService } from './bid-raiser.service.ts';
+import { isStalled } from './stall-timeout.ts';
 import { TransactionSenderService } from './transaction-sender.service.ts';
 
 const CONCURRENCY = 25;
@@ -26,6 +28,7 @@ export class TransactionTrackerService implements OnModuleInit {
     private readonly tasks: TasksService,
     private readonly rpc: RpcClient,
     private readonly clock: NetworkClock,
+    private readonly bidRaiser: BidRaiserService,
     private readonly sender: TransactionSenderService,
   ) {}
 
@@ -51,15 +54,18 @@ export class TransactionTrackerService implements OnModuleInit {
     if (latest.sequence === this.lastCheckedLedger) return;
 
     const transactions = await this.manager.findBy(TransactionEntity, { status: 'Pending' });
-    await pMap(
-      transactions,
-      async (transaction) => {
-        const isFinished = await this.sender.syncOutcome(transaction);
-        if (!isFinished) await this.sender.sendTransaction(transaction.hash);
-      },
-      { concurrency: CONCURRENCY, stopOnError: false },
-    );
+    await pMap(transactions, (transaction) => this.checkTransaction(transaction, latest.closeTime), {
+      concurrency: CONCURRENCY,
+      stopOnError: false,
+    });
     this.lastCheckedLedger = latest.sequence;
+  }
+
+  private async checkTransaction(transaction: TransactionEntity, now: Date): Promise<void> {
+    const isFinished = await this.sender.syncOutcome(transaction);
+    if (isFinished) return;
+    if (isStalled(transaction, now)) await this.bidRaiser.raiseBid(transaction, now);
+    await this.sender.sendTransaction(transaction.hash);
   }
 
   /** The hour of delay lets an app that submits late learn that its transaction expired. */
