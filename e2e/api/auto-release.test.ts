@@ -1,4 +1,4 @@
-import { Asset, Keypair, Operation, rpc, xdr } from '@stellar/stellar-sdk';
+import { Asset, Operation, rpc, xdr } from '@stellar/stellar-sdk';
 import {
   type ApiUser,
   createDeliveredAgreement,
@@ -13,8 +13,9 @@ import {
   XLM,
 } from '@tramo/dev-stack';
 import { toStroops } from '@tramo/domain';
-import { deriveSeed } from '@tramo/stellar';
 import { afterAll, afterEach, describe, expect, it, onTestFinished } from 'vitest';
+import { getSdkKeypair } from './support/direct-calls.ts';
+import { buildCallOperation } from './support/escrow-operations.ts';
 import { listNotificationTypes, waitForNotification } from './support/notifications.ts';
 import { SdkClient } from './support/sdk-client.ts';
 
@@ -24,7 +25,10 @@ const stack = await startTestStack();
 const { network } = stack;
 const { feeAccount, escrowWasmHash } = NETWORK_SETTINGS;
 afterAll(() => stack.stop());
-afterEach(() => network.resumeLedgers());
+afterEach(() => {
+  network.resumeLedgers();
+  network.setRpcFault(null);
+});
 
 function createDelivery() {
   return createDeliveredAgreement(stack, { assetId: USDC, reviewDays: 1 });
@@ -53,12 +57,16 @@ async function listReleaseStatuses({ agreement }: Scenario) {
   return rows.map(({ status }) => status);
 }
 
+function waitForAttempts({ agreement }: Scenario, attemptCount: number) {
+  const sql = 'SELECT FROM payout_retries WHERE milestone_id = $1 AND attempt_count >= $2';
+  const values = [getMilestone(agreement).id, attemptCount];
+  return expect.poll(async () => (await stack.database.query(sql, values)).rowCount).toBe(1);
+}
+
 /** Changes the trustline from another wallet; a limit of 0 removes it. */
 function setTrustlineLimit(user: ApiUser, limit: string) {
   const operation = Operation.changeTrust({ asset: new Asset('USDC', DEV_KEYS.issuer.publicKey()), limit });
-  return new SdkClient(network).submitOperations(Keypair.fromRawEd25519Seed(deriveSeed(user.mnemonic)), [
-    operation,
-  ]);
+  return new SdkClient(network).submitOperations(getSdkKeypair(user), [operation]);
 }
 
 describe('automatic release', () => {
@@ -114,6 +122,20 @@ describe('automatic release', () => {
     await expectSinglePayout(scenario);
     await expect.poll(() => listReleaseStatuses(scenario)).toEqual(['Failed', 'Confirmed']);
     expect(await listNotificationTypes(scenario.provider)).toEqual(['funded', 'released']);
+  });
+
+  it('reports no problem when a direct call paid the milestone and the indexer is behind', async () => {
+    const scenario = await createDeliveredAgreement(stack, { assetId: USDC, milestones: [{ amount: '10' }] });
+    const { client, provider, agreement } = scenario;
+    network.setRpcFault((method) => (method === 'getEvents' ? 'unavailable' : undefined));
+    const approval = buildCallOperation(agreement.contractId!, 'approve', 0, client.publicKey);
+    await new SdkClient(network).invokeHostFunction(getSdkKeypair(client), approval);
+
+    advanceToReviewEnd(scenario);
+    await waitForAttempts(scenario, 1);
+
+    expect(await listNotificationTypes(provider)).toEqual(['funded']);
+    expect((await readMilestone(scenario)).payoutProblem).toBeNull();
   });
 
   it('restores archived contract storage and pays once', async () => {
@@ -227,10 +249,7 @@ describe('a payout that cannot succeed', () => {
     advanceToReviewEnd(other);
 
     await expectSinglePayout(other);
-    await waitUntil('the payout has had 3 attempts', async () => {
-      const sql = 'SELECT FROM payout_retries WHERE milestone_id = $1 AND attempt_count >= 3';
-      return (await stack.database.query(sql, [getMilestone(blocked.agreement).id])).rowCount;
-    });
+    await waitForAttempts(blocked, 3);
     expect(await listReleaseStatuses(blocked)).toEqual([]);
     expect(await listNotificationTypes(blocked.provider)).toEqual(['funded', 'payoutFailed']);
   });

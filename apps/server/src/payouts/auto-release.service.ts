@@ -7,7 +7,7 @@ import { LedgerReader } from '../stellar/ledger-reader.ts';
 import { NetworkClock } from '../stellar/network-clock.ts';
 import { TasksService } from '../tasks/tasks.service.ts';
 import { OperatorJobsService } from '../transactions/operator/operator-jobs.service.ts';
-import { type DuePayout, findDuePayouts } from './due-payouts.ts';
+import { type DuePayout, type FailedPayout, findDuePayouts, hasFailed } from './due-payouts.ts';
 import { findPayoutProblem } from './payout-problem.ts';
 import { PayoutRetryEntity } from './payout-retry.entity.ts';
 import { getRetryDelayMs, shouldNotifyParties } from './retry-policy.ts';
@@ -40,15 +40,9 @@ export class AutoReleaseService implements OnModuleInit {
     const latestLedger = this.clock.getLatestLedger();
     if (!latestLedger) return;
     const payouts = await findDuePayouts(this.manager, latestLedger.closeTime);
-    await this.enqueueReleases(payouts.filter(({ failedJob }) => !failedJob));
-    const failures = payouts.flatMap((payout) =>
-      payout.failedJob ? { payout, failedJob: payout.failedJob } : [],
-    );
-    await Promise.all(
-      failures
-        .slice(0, MAX_RETRIES_PER_RUN)
-        .map(({ payout, failedJob }) => this.retryPayout(payout, failedJob)),
-    );
+    await this.enqueueReleases(payouts.filter((payout) => !hasFailed(payout)));
+    const failedPayouts = payouts.filter(hasFailed).slice(0, MAX_RETRIES_PER_RUN);
+    await Promise.all(failedPayouts.map((payout) => this.retryPayout(payout)));
   }
 
   private async enqueueReleases(payouts: DuePayout[]): Promise<void> {
@@ -62,23 +56,18 @@ export class AutoReleaseService implements OnModuleInit {
   }
 
   /** While the ledger shows why the payout would fail, an attempt only reads it, which costs no fee. */
-  private async retryPayout(
-    payout: DuePayout,
-    failedJob: NonNullable<DuePayout['failedJob']>,
-  ): Promise<void> {
+  private async retryPayout(payout: FailedPayout): Promise<void> {
     const problem = await findPayoutProblem(this.ledger, payout);
-    if (!problem && failedJob.isCounted) return this.enqueueReleases([payout]);
-    // A party settled or disputed the milestone first, and the indexer is about to record that.
-    const isSuperseded = failedJob.failureCode === 'state_changed';
-    await this.recordFailure(payout, failedJob.id, isSuperseded ? null : (problem ?? 'networkFailure'));
+    if (problem === 'superseded') return this.recordFailure(payout, null);
+    if (!problem && payout.isFailureRecorded) return this.enqueueReleases([payout]);
+    if (!payout.isFailureRecorded) {
+      this.logger.warn('Automatic release failed', { operatorJobId: payout.failedJobId, problem });
+    }
+    return this.recordFailure(payout, problem ?? 'networkFailure');
   }
 
-  private async recordFailure(
-    payout: DuePayout,
-    failedJobId: string,
-    payoutProblem: PayoutProblem | null,
-  ): Promise<void> {
-    const { agreementId, milestoneId } = payout;
+  private async recordFailure(payout: FailedPayout, payoutProblem: PayoutProblem | null): Promise<void> {
+    const { agreementId, milestoneId, failedJobId } = payout;
     const attemptCount = payout.attemptCount + 1;
     const nextAttemptAt = new Date(Date.now() + getRetryDelayMs(attemptCount, payoutProblem));
     await this.manager.transaction(async (transaction) => {
@@ -99,7 +88,5 @@ export class AutoReleaseService implements OnModuleInit {
         recipients,
       });
     });
-    if (payoutProblem && !payout.failedJob?.isCounted)
-      this.logger.warn('Automatic release failed', { milestoneId, payoutProblem });
   }
 }

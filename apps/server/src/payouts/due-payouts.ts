@@ -12,8 +12,14 @@ export interface DuePayout {
   /** Stroops. */
   amount: string;
   attemptCount: number;
-  /** Null before the first attempt. `isCounted` is true once the failure has had its backoff. */
-  failedJob: { id: string; failureCode: string; isCounted: boolean } | null;
+  /** The latest job, which has failed; null before the first attempt. */
+  failedJobId: string | null;
+  /** Whether that failure is already recorded and has had its backoff. */
+  isFailureRecorded: boolean;
+}
+
+export interface FailedPayout extends DuePayout {
+  failedJobId: string;
 }
 
 const BATCH_SIZE = 1_000;
@@ -24,11 +30,7 @@ const DUE_PAYOUTS_SQL = `
   SELECT job_key AS "jobKey", a.id AS "agreementId", m.id AS "milestoneId", m.index AS "milestoneIndex",
     a.contract_id AS "contractId", a.asset_id AS "assetId", a.client_pub_key AS client,
     a.provider_pub_key AS provider, m.amount, coalesce(retry.attempt_count, 0) AS "attemptCount",
-    CASE WHEN job.id IS NOT NULL THEN json_build_object(
-      'id', job.id::text,
-      'failureCode', job.failure_code,
-      'isCounted', job.id IS NOT DISTINCT FROM retry.failed_job_id
-    ) END AS "failedJob"
+    job.id AS "failedJobId", (job.id = retry.failed_job_id) IS TRUE AS "isFailureRecorded"
   FROM milestones m
   JOIN agreements a ON a.id = m.agreement_id
   CROSS JOIN concat('release:', m.id) AS job_key
@@ -38,10 +40,14 @@ const DUE_PAYOUTS_SQL = `
     AND (job.id IS NULL OR job.status = 'Failed')
     AND (retry.next_attempt_at IS NULL OR retry.next_attempt_at <= $2)
     AND NOT EXISTS (SELECT FROM transactions t WHERE t.milestone_id = m.id AND t.status = 'Pending')
-  ORDER BY job.id IS NOT NULL, m.review_ends_at
+  ORDER BY job.id IS NOT NULL, retry.next_attempt_at NULLS FIRST, m.review_ends_at
   LIMIT $3`;
 
 /** Returns the automatic releases that need an attempt now: not started, or failed and past their backoff. */
 export function findDuePayouts(manager: EntityManager, networkTime: Date): Promise<DuePayout[]> {
   return manager.query(DUE_PAYOUTS_SQL, [networkTime, new Date(), BATCH_SIZE]);
+}
+
+export function hasFailed(payout: DuePayout): payout is FailedPayout {
+  return payout.failedJobId !== null;
 }

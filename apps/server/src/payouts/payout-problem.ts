@@ -11,17 +11,21 @@ const PAYOUT_PROBLEMS: Record<ReceiveProblem, PayoutProblem> = {
   recipient_limit: 'trustlineFull',
 };
 
-/** Returns what, in the latest ledger, stops the provider from being paid; null if nothing does. */
+/**
+ * Returns what, in the latest ledger, stops the provider from being paid; null if nothing does.
+ * "superseded" means that another call settled or disputed the milestone, and the indexer is behind.
+ */
 export async function findPayoutProblem(
   ledger: LedgerReader,
   payout: DuePayout,
-): Promise<PayoutProblem | null> {
+): Promise<PayoutProblem | 'superseded' | null> {
   const amount = BigInt(payout.amount);
   const [[escrow], holding] = await Promise.all([
-    ledger.getContractBalances([payout]),
+    ledger.getEscrowSnapshots([payout]),
     fetchHolding(ledger, payout.provider, payout.assetId),
   ]);
-  if (!escrow?.isAuthorized || escrow.amount < amount) return 'escrowFrozen';
+  if (escrow?.storage.milestones[payout.milestoneIndex]?.status !== 'Delivered') return 'superseded';
+  if (!escrow.balance.isAuthorized || escrow.balance.amount < amount) return 'escrowFrozen';
   // Such a transfer creates a missing account.
   if (payout.assetId === NATIVE_ASSET_ID && amount >= MIN_STARTING_BALANCE) return null;
   const problem = findReceiveProblem(holding, amount);
