@@ -10,7 +10,7 @@ import { buildActivityRows } from './activity-rows.ts';
 import { buildAgreementUpdate } from './agreement-updates.ts';
 import { getEventAddresses } from './asset-events.ts';
 import { type DecodedEvents, decodeEvents } from './decode-events.ts';
-import { getCursorLedger, type IndexerPage } from './event-page.ts';
+import type { IndexerPage } from './event-page.ts';
 import { type AcceptedAgreement, findAcceptedAgreements } from './find-agreements.ts';
 import type { AgreementUpdate } from './sync-agreement.ts';
 import { TransactionDetailsService } from './transaction-details.service.ts';
@@ -56,7 +56,6 @@ export class BatchLoaderService {
     const signedEvents = [...escrowEvents, ...transfers.filter(({ from }) => wallets.has(from))];
     const details = await this.transactionDetails.findDetails(
       new Set(signedEvents.map(({ outerHash }) => outerHash)),
-      getCursorLedger(page.nextPosition),
     );
 
     const updates = agreements.flatMap(

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import type { RawEvent } from '../stellar/rpc-types.ts';
-import { PAGE_SIZE, readEventPage } from './event-page.ts';
+import { readEventPage } from './event-page.ts';
 
+const PAGE_SIZE = 10;
 const position = { eventCursor: null, ledger: 99, indexedUntil: new Date('2027-01-01') };
 const eventTime = new Date('2027-01-02');
 const latest = { sequence: 50_000, closeTime: new Date('2027-01-03') };
@@ -20,7 +21,11 @@ function buildEvents(count: number, getTxHash: (index: number) => string = Strin
 }
 
 function readPage(events: RawEvent[], cursor = events.at(-1)!.id) {
-  return readEventPage({ getEvents: async () => ({ events, cursor, latest, oldest: latest }) }, position);
+  return readEventPage(
+    { getEvents: async () => ({ events, cursor, latest, oldest: latest }) },
+    position,
+    PAGE_SIZE,
+  );
 }
 
 describe('readEventPage', () => {

@@ -3,8 +3,6 @@ import type { RawEvent } from '../stellar/rpc-types.ts';
 import { ASSET_TOPIC_PATTERNS } from './asset-events.ts';
 import { ESCROW_TOPIC_PATTERNS } from './escrow-events.ts';
 
-export const PAGE_SIZE = 5_000;
-
 // A filter takes at most 5 contract ids, so assets are selected after the request and their number is unlimited.
 const FILTERS = [ESCROW_TOPIC_PATTERNS, ASSET_TOPIC_PATTERNS].map((topics) => ({
   type: 'contract' as const,
@@ -33,11 +31,13 @@ export function getCursorLedger({ eventCursor, ledger }: IndexerPosition): numbe
 export async function readEventPage(
   rpc: Pick<RpcClient, 'getEvents'>,
   position: IndexerPosition,
+  limit: number,
 ): Promise<IndexerPage> {
   const start =
     position.eventCursor === null ? { startLedger: position.ledger + 1 } : { cursor: position.eventCursor };
-  const page = await rpc.getEvents({ filters: FILTERS, limit: PAGE_SIZE, ...start });
-  const isFull = page.events.length === PAGE_SIZE;
+  const page = await rpc.getEvents({ filters: FILTERS, limit, ...start });
+  // The event count does not tell: an RPC server's response size limit can fill a page below `limit`.
+  const isFull = page.cursor === page.events.at(-1)?.id;
   const events = isFull ? dropLastTransaction(page.events) : page.events;
   const lastEvent = events.at(-1);
   const lastEventTime = lastEvent ? new Date(lastEvent.ledgerClosedAt) : position.indexedUntil;
@@ -50,7 +50,7 @@ export async function readEventPage(
     };
     return { events, nextPosition, isLastPage: false };
   }
-  // A short page can still end before the latest ledger: one call scans at most 10,000 ledgers.
+  // Any other page can still end before the latest ledger: one call scans at most 10,000 ledgers.
   const ledger = getCursorLedger({ ...position, eventCursor: page.cursor });
   const isLastPage = ledger >= page.latest.sequence;
   const indexedUntil = isLastPage ? page.latest.closeTime : lastEventTime;

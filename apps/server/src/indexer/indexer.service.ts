@@ -9,6 +9,9 @@ import { type IndexerPage, readEventPage } from './event-page.ts';
 import { GapRecoveryService } from './gap-recovery.service.ts';
 import { IndexerCursorEntity } from './indexer-cursor.entity.ts';
 
+const MAX_PAGE_SIZE = 5_000;
+const MIN_PAGE_SIZE = 200;
+
 const eventCount = new Counter({
   name: 'tramo_indexer_events_total',
   help: 'Network events that this process indexed, including those that concern no user.',
@@ -16,6 +19,9 @@ const eventCount = new Counter({
 
 @Injectable()
 export class IndexerService implements OnModuleInit {
+  /** Halved after a failure: anyone can emit events so large that a full page times out or is refused. */
+  private pageSize = MAX_PAGE_SIZE;
+
   constructor(
     private readonly manager: EntityManager,
     private readonly rpc: RpcClient,
@@ -47,8 +53,11 @@ export class IndexerService implements OnModuleInit {
   /** Returns null if the cursor had left retention; the next run continues from the moved cursor. */
   private async readPage(cursor: IndexerCursorEntity): Promise<IndexerPage | null> {
     try {
-      return await readEventPage(this.rpc, cursor);
+      const page = await readEventPage(this.rpc, cursor, this.pageSize);
+      this.pageSize = Math.min(this.pageSize * 2, MAX_PAGE_SIZE);
+      return page;
     } catch (error) {
+      this.pageSize = Math.max(Math.floor(this.pageSize / 2), MIN_PAGE_SIZE);
       const isRefusal = error instanceof RpcError && error.code !== null;
       if (isRefusal && (await this.gapRecovery.skipLostLedgers(cursor))) return null;
       throw error;

@@ -1,8 +1,9 @@
 import { Injectable, Logger } from '@nestjs/common';
+import pMap from 'p-map';
 import { Any, EntityManager } from 'typeorm';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
-import { assertLedgerReached, RpcClient, RpcError } from '../stellar/rpc-client.ts';
+import { RpcClient, RpcError } from '../stellar/rpc-client.ts';
 import { TransactionEntity } from '../transactions/transaction.entity.ts';
 import { type DetailsByOuterHash, parseTransactionDetails } from './transaction-details.ts';
 
@@ -20,16 +21,15 @@ export class TransactionDetailsService {
     private readonly rpc: RpcClient,
   ) {}
 
-  /** Asks the RPC server only about what the database lacks. All were applied by `cursorLedger`. */
-  async findDetails(outerHashes: Set<string>, cursorLedger: number): Promise<DetailsByOuterHash> {
+  /** Asks the RPC server only about what the database lacks. */
+  async findDetails(outerHashes: Set<string>): Promise<DetailsByOuterHash> {
     this.details = new Map([...this.details].filter(([outerHash]) => outerHashes.has(outerHash)));
     if (outerHashes.size > 0) await this.loadFromDatabase([...outerHashes]);
 
     const missingHashes = [...outerHashes].filter((outerHash) => !this.details.has(outerHash));
-    for (let offset = 0; offset < missingHashes.length; offset += MAX_CONCURRENT_LOOKUPS) {
-      const hashes = missingHashes.slice(offset, offset + MAX_CONCURRENT_LOOKUPS);
-      await Promise.all(hashes.map((outerHash) => this.loadFromNetwork(outerHash, cursorLedger)));
-    }
+    await pMap(missingHashes, (outerHash) => this.loadFromNetwork(outerHash), {
+      concurrency: MAX_CONCURRENT_LOOKUPS,
+    });
     return this.details;
   }
 
@@ -45,10 +45,12 @@ export class TransactionDetailsService {
     }
   }
 
-  private async loadFromNetwork(outerHash: string, cursorLedger: number): Promise<void> {
+  private async loadFromNetwork(outerHash: string): Promise<void> {
     try {
       const lookup = await this.rpc.getTransaction(outerHash);
-      assertLedgerReached(lookup.latest.sequence, cursorLedger);
+      // The events exist, so this node lags or retains less. Skipping would leave a deposit unverified.
+      if (lookup.status === 'NOT_FOUND')
+        throw new RpcError(`The RPC node has no transaction ${outerHash}`, null);
       if (lookup.status === 'SUCCESS')
         this.storeDetails(outerHash, lookup.envelope, lookup.result.feeCharged);
     } catch (error) {

@@ -10,7 +10,7 @@ export interface TransactionDetails {
   feeCharged: bigint;
 }
 
-/** Keyed by the hash in the events. A transaction that left retention or cannot be decoded has no entry. */
+/** Keyed by the hash in the events. A transaction that cannot be decoded has no entry. */
 export type DetailsByOuterHash = Map<string, TransactionDetails>;
 
 export function parseTransactionDetails(
