@@ -18,7 +18,7 @@ import {
   type SessionToken,
 } from '@tramo/domain/schemas';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { getSdkKeypair, waitForIndexer } from './support/direct-calls.ts';
+import { blockIndexer, getSdkKeypair, waitForIndexer } from './support/direct-calls.ts';
 import { buildTransferOperation } from './support/escrow-operations.ts';
 import { SdkClient } from './support/sdk-client.ts';
 
@@ -184,7 +184,7 @@ describe('a payment made in the app', () => {
   });
 
   it('stays listed between confirmation and indexing', async () => {
-    stack.network.setRpcFault((method) => (method === 'getEvents' ? 'unavailable' : undefined));
+    blockIndexer(stack);
 
     const hash = await user.sendPayment(payment);
 

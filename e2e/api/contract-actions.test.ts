@@ -9,9 +9,8 @@ import {
 } from '@tramo/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { LedgerReader } from '../../apps/server/src/stellar/ledger-reader.ts';
-import { RpcClient } from '../../apps/server/src/stellar/rpc-client.ts';
-import { type EscrowNetwork, PASSPHRASE, startEscrowNetwork } from './support/escrow-network.ts';
+import { readEscrowStorage } from './support/escrow-storage.ts';
+import { type EscrowNetwork, startEscrowNetwork } from './support/escrow-network.ts';
 import { buildCallOperation } from './support/escrow-operations.ts';
 
 const ACTORS: Actor[] = ['client', 'provider', 'arbiter', null];
@@ -80,10 +79,7 @@ function getSigner(actor: Actor) {
 }
 
 async function readState(contractId: string, milestoneIndex: number) {
-  const storage = await new LedgerReader(new RpcClient(escrows.network.url), PASSPHRASE).getEscrow(
-    contractId,
-  );
-  const { autoRelease, reviewDays, milestones } = storage!;
+  const { autoRelease, reviewDays, milestones } = await readEscrowStorage(escrows.network.url, contractId);
   const { status, deadline, deliveredAt } = milestones[milestoneIndex]!;
   return {
     agreement: { autoRelease, status: deriveFundedStatus(milestones.map((milestone) => milestone.status)) },

@@ -6,23 +6,27 @@ import {
   createDraftAgreement,
   createFundedAgreement,
   getMilestone,
-  readBody,
   startTestStack,
   type TestStack,
 } from '@tramo/dev-stack';
 import { addDays, toEpochMs } from '@tramo/domain';
-import type { Agreement, NotificationPage } from '@tramo/domain/schemas';
+import type { Agreement } from '@tramo/domain/schemas';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { callContract, deployContract, getAgreedDeployment, waitForIndexer } from './support/direct-calls.ts';
-
-const RETENTION_LEDGERS = 30_000;
+import {
+  blockIndexer,
+  callContract,
+  deployContract,
+  getAgreedDeployment,
+  waitForIndexer,
+} from './support/direct-calls.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 
 let stack: TestStack;
 let client: ApiUser;
 let provider: ApiUser;
 
 beforeAll(async () => {
-  stack = await startTestStack({ retentionLedgers: RETENTION_LEDGERS });
+  stack = await startTestStack();
 });
 beforeEach(async () => {
   [client, provider] = await Promise.all([stack.createUser(), stack.createUser()]);
@@ -33,28 +37,13 @@ afterEach(() => {
 });
 afterAll(() => stack.stop());
 
-function blockIndexer() {
-  stack.network.setRpcFault((method) => (method === 'getEvents' ? 'unavailable' : undefined));
-}
-
-function discardEvents() {
-  stack.network.skipLedgers(RETENTION_LEDGERS + 100);
-}
-
 async function readIndexedAgreement({ id }: Agreement) {
-  stack.network.setRpcFault(null);
   await waitForIndexer(stack);
   return client.getAgreement(id);
 }
 
 function listEventTypes({ events }: Agreement) {
   return events.map(({ type }) => type);
-}
-
-/** Oldest first. */
-async function listNotificationTypes(user: ApiUser) {
-  const { items } = await readBody(user.http.get<NotificationPage>('/notifications'));
-  return items.map(({ type }) => type).reverse();
 }
 
 describe('a direct contract call', () => {
@@ -118,7 +107,7 @@ describe('a direct contract call', () => {
 
   it('gives a complete timeline for an agreement that is funded and settled within one batch', async () => {
     const { agreement } = await createAcceptedAgreement(stack, { client, provider });
-    blockIndexer();
+    blockIndexer(stack);
 
     const contract = await deployContract(stack, client, getAgreedDeployment(agreement));
     await callContract(stack, provider, 'recordDelivery', contract, 1);
@@ -142,7 +131,7 @@ describe('a direct contract call', () => {
 describe('an outage within retention', () => {
   it('loses no event, also across more ledgers than one request scans', async () => {
     const { agreement } = await createFundedAgreement(stack, { client, provider });
-    blockIndexer();
+    blockIndexer(stack);
     stack.network.skipLedgers(12_000);
     const txHash = await callContract(stack, provider, 'refund', agreement);
     stack.network.skipLedgers(12_000);
@@ -151,95 +140,6 @@ describe('an outage within retention', () => {
       settledBy: 'refund',
       releaseTxHash: txHash,
     });
-  });
-});
-
-describe('an outage longer than retention', () => {
-  it('copies every milestone from contract storage after a restart', async () => {
-    const milestones = [{ amount: '1' }, { amount: '2' }, { amount: '3' }, { amount: '4' }, { amount: '5' }];
-    const { agreement } = await createFundedAgreement(stack, { client, provider, milestones });
-    await stack.server.stop();
-    for (const index of [0, 1, 2]) await callContract(stack, provider, 'recordDelivery', agreement, index);
-    await callContract(stack, client, 'approve', agreement, 0);
-    await callContract(stack, client, 'openDispute', agreement, 1);
-    await callContract(stack, provider, 'refund', agreement, 3);
-    discardEvents();
-
-    await stack.server.start();
-
-    expect(await readIndexedAgreement(agreement)).toMatchObject({
-      status: 'Disputed',
-      escrow: { balance: '10' },
-      milestones: [
-        { status: 'Released', settledBy: null, releaseTxHash: null },
-        { status: 'Disputed', dispute: { status: 'Open', openedBy: null } },
-        { status: 'Delivered', reviewEndsAt: expect.any(String) },
-        { status: 'Refunded', deliveredAt: null },
-        { status: 'Pending' },
-      ],
-    });
-  });
-
-  it('tells the client about a delivery whose event was lost', async () => {
-    const { agreement } = await createFundedAgreement(stack, { client, provider });
-    blockIndexer();
-    await callContract(stack, provider, 'recordDelivery', agreement);
-    discardEvents();
-
-    await readIndexedAgreement(agreement);
-
-    expect(await listNotificationTypes(client)).toEqual(['accepted', 'delivered']);
-  });
-
-  it('combines a lost delivery with a retained approval', async () => {
-    const { agreement } = await createFundedAgreement(stack, { client, provider });
-    blockIndexer();
-    await callContract(stack, provider, 'recordDelivery', agreement);
-    discardEvents();
-    const txHash = await callContract(stack, client, 'approve', agreement);
-
-    const { events } = await readIndexedAgreement(agreement);
-
-    expect(events.slice(-2)).toMatchObject([
-      { type: 'delivered', txHash: null },
-      { type: 'approved', txHash },
-    ]);
-  });
-
-  it('reads storage that was archived meanwhile', async () => {
-    const { agreement } = await createFundedAgreement(stack, { client, provider });
-    blockIndexer();
-    await callContract(stack, provider, 'refund', agreement);
-    stack.network.archiveContract(agreement.contractId!);
-    discardEvents();
-
-    const current = await readIndexedAgreement(agreement);
-
-    expect(current).toMatchObject({
-      isProtected: true,
-      milestones: [{ status: 'Refunded' }, { status: 'Pending' }],
-    });
-  });
-
-  it('protects a deposit that the server saw confirmed', async () => {
-    const { agreement } = await createAcceptedAgreement(stack, { client, provider });
-    blockIndexer();
-    const fundingTxHash = await client.confirmTransaction(await client.signFunding(agreement));
-    discardEvents();
-
-    expect(await readIndexedAgreement(agreement)).toMatchObject({
-      isProtected: true,
-      escrow: { fundingTxHash },
-    });
-  });
-
-  it('does not protect a deployment that can no longer be verified', async () => {
-    const { agreement } = await createAcceptedAgreement(stack, { client, provider });
-    blockIndexer();
-    await deployContract(stack, client, getAgreedDeployment(agreement));
-    discardEvents();
-
-    expect(await readIndexedAgreement(agreement)).toMatchObject({ status: 'Accepted', isProtected: false });
   });
 });
 
@@ -278,7 +178,7 @@ describe('the first deadline', () => {
 
   it('does not cancel a deposit made in the last second and indexed late', async () => {
     const { agreement } = await createAcceptedAgreement(stack, { client, provider });
-    blockIndexer();
+    blockIndexer(stack);
     advanceToFirstDeadline(agreement, -1);
     await deployContract(stack, client, getAgreedDeployment(agreement));
 

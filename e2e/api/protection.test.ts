@@ -17,6 +17,7 @@ import type { Agreement } from '@tramo/domain/schemas';
 import { getAssetContractId, getEscrowContractId } from '@tramo/stellar';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
+  blockIndexer,
   callContract,
   deployContract,
   getAgreedDeployment,
@@ -24,6 +25,8 @@ import {
   waitForIndexer,
 } from './support/direct-calls.ts';
 import { buildTransferOperation, type EscrowDeployment } from './support/escrow-operations.ts';
+import { deployAndUpgrade, deployThroughFactory } from './support/forged-deployments.ts';
+import { listNotificationTypes, waitForNotification } from './support/notifications.ts';
 import { SdkClient } from './support/sdk-client.ts';
 
 const { passphrase } = NETWORK_SETTINGS;
@@ -118,6 +121,19 @@ describe('a deployment outside the API', () => {
     expect(await readIndexedAgreement(agreement)).toMatchObject(NOT_PROTECTED);
   });
 
+  it.each([
+    ['other code that upgraded to the escrow', deployAndUpgrade],
+    ['an escrow that a factory contract deployed', deployThroughFactory],
+  ])('never yields Protected with %s', async (_name, deployEscrow) => {
+    const { agreement } = await createAcceptedAgreement(stack, terms);
+    blockIndexer(stack);
+
+    const contractId = await deployEscrow(stack, client, getAgreedDeployment(agreement));
+
+    expect(contractId).toBe(getExpectedAddress(agreement));
+    expect(await readIndexedAgreement(agreement)).toMatchObject(NOT_PROTECTED);
+  });
+
   it('leaves the later events of an unverified contract without effect', async () => {
     const { agreement } = await createAcceptedAgreement(stack, terms);
     const contract = await deployContract(stack, client, {
@@ -205,5 +221,28 @@ describe('the badge', () => {
     const refunded = await provider.performAction('refund', agreement);
 
     expect(refunded).toMatchObject({ isProtected: true, escrow: { balance: '15', problem: null } });
+  });
+});
+
+describe('the parties', () => {
+  it('are notified of each freeze and of its end', async () => {
+    const { client, provider, agreement } = await createFundedAgreement(stack, { assetId: USDC });
+
+    for (const isAuthorized of [false, true, false]) {
+      stack.network.setAuthorized(agreement.contractId!, USDC, isAuthorized);
+      await waitForIndexer(stack);
+    }
+
+    const expected = ['protectionLost', 'protectionRestored', 'protectionLost'];
+    expect(await listNotificationTypes(client)).toEqual(['accepted', ...expected]);
+    expect(await listNotificationTypes(provider)).toEqual(['funded', ...expected]);
+  });
+
+  it('are notified of a clawback', async () => {
+    const { provider, agreement } = await createFundedAgreement(stack, { assetId: USDC });
+
+    stack.network.clawback(agreement.contractId!, USDC, 1n);
+
+    expect((await waitForNotification(provider, 'protectionLost')).body).toContain('took money out');
   });
 });

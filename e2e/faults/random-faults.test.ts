@@ -2,8 +2,7 @@ import { NETWORK_SETTINGS, startTestStack, USDC, XLM } from '@tramo/dev-stack';
 import { addDays, addGracePeriod, sumAmounts, toStroops } from '@tramo/domain';
 import pMap from 'p-map';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { LedgerReader } from '../../apps/server/src/stellar/ledger-reader.ts';
-import { RpcClient } from '../../apps/server/src/stellar/rpc-client.ts';
+import { readEscrowStorage } from '../api/support/escrow-storage.ts';
 import {
   countQueuedEmails,
   getNotificationPage,
@@ -31,7 +30,7 @@ const ROLES = ['client', 'provider'] as const;
 
 const stack = await startTestStack();
 const { network } = stack;
-const { feeAccount, passphrase } = NETWORK_SETTINGS;
+const { feeAccount } = NETWORK_SETTINGS;
 const servers = [stack.server, await stack.addServer()];
 const faults = new FaultInjector(stack, servers, SEED);
 const startLedger = network.getLedgerSequence() + 1;
@@ -92,11 +91,10 @@ describe(`${AGREEMENT_COUNT} agreements on two servers under random faults, seed
   });
 
   it('ends every milestone as planned, in the contract and in the API', async () => {
-    const ledger = new LedgerReader(new RpcClient(network.url), passphrase);
     for (const { plan, client, agreement } of runs) {
       const milestones = plan.milestones.map(({ path }) => ({ status: getFinalStatus(path) }));
 
-      expect(await ledger.getEscrow(agreement.contractId!)).toMatchObject({ milestones });
+      expect(await readEscrowStorage(network.url, agreement.contractId!)).toMatchObject({ milestones });
       expect(await client.getAgreement(agreement.id)).toMatchObject({ status: 'Completed', milestones });
     }
   });

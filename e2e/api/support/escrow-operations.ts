@@ -23,14 +23,18 @@ function toStruct(fields: Record<string, unknown>) {
   });
 }
 
-export function buildDeployOperation(deployment: EscrowDeployment) {
-  const terms = toStruct({
+/** The contract's `Terms` and `Escrow` differ only in the fields of a milestone. */
+function buildTermsStruct(
+  deployment: EscrowDeployment,
+  getMilestoneFields: (amount: bigint) => Record<string, xdr.ScVal>,
+) {
+  return toStruct({
     arbiter: new Address(deployment.arbiter),
     auto_release: deployment.autoRelease,
     client: new Address(deployment.client),
     milestones: deployment.milestones.map(({ amount, deadline }) =>
       toStruct({
-        amount: nativeToScVal(amount, { type: 'i128' }),
+        ...getMilestoneFields(amount),
         deadline: nativeToScVal(toEpochSeconds(deadline), { type: 'u64' }),
       }),
     ),
@@ -38,15 +42,31 @@ export function buildDeployOperation(deployment: EscrowDeployment) {
     review_days: xdr.ScVal.scvU32(deployment.reviewDays),
     token: new Address(deployment.token),
   });
+}
+
+export function buildConstructorArguments(deployment: EscrowDeployment) {
+  return [
+    buildTermsStruct(deployment, (amount) => ({ amount: nativeToScVal(amount, { type: 'i128' }) })),
+    new Address(deployment.feeRecipient).toScVal(),
+    nativeToScVal(deployment.operatorFee, { type: 'i128' }),
+  ];
+}
+
+/** Every milestone is Delivered at `deliveredAt`, in Unix seconds, or Pending if that is 0. */
+export function buildEscrowStorage(deployment: EscrowDeployment, deliveredAt: bigint) {
+  return buildTermsStruct(deployment, (amount) => ({
+    amount: nativeToScVal(amount, { type: 'i64' }),
+    delivered_at: nativeToScVal(deliveredAt, { type: 'u64' }),
+    status: xdr.ScVal.scvU32(deliveredAt === 0n ? 0 : 1),
+  }));
+}
+
+export function buildDeployOperation(deployment: EscrowDeployment) {
   return Operation.createCustomContract({
     address: new Address(deployment.client),
     wasmHash: Buffer.from(deployment.wasmHash, 'hex'),
     salt: Buffer.from(deployment.salt, 'hex'),
-    constructorArgs: [
-      terms,
-      new Address(deployment.feeRecipient).toScVal(),
-      nativeToScVal(deployment.operatorFee, { type: 'i128' }),
-    ],
+    constructorArgs: buildConstructorArguments(deployment),
   });
 }
 

@@ -8,7 +8,7 @@ import { type DetailsByOuterHash, getInnerHash } from './transaction-details.ts'
 
 const logger = new Logger('Indexer');
 
-/** Returns null unless the agreement's deployment was verified before, or is verified by one of `events`. */
+/** Returns null unless the agreement was funded before, or one of `events` verifies its deployment. */
 export function buildAgreementUpdate(
   agreement: AcceptedAgreement,
   events: EscrowEvent[],

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { insertActivity } from '../activity/insert-activity.ts';
-import { type Notice, NotificationsService } from '../notifications/notifications.service.ts';
+import type { Notice } from '../notifications/notice.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
 import { type EscrowSnapshot, LedgerReader } from '../stellar/ledger-reader.ts';
 import { assertLedgerReached } from '../stellar/rpc-client.ts';
 import type { Batch } from './batch-loader.service.ts';
@@ -40,7 +41,8 @@ export class BatchWriterService {
       for (const [update, snapshot] of snapshots) {
         notices.push(...(await syncAgreement(manager, update, snapshot, nextCursor)));
       }
-      notices.push(...(await expireAgreements(manager, nextCursor.indexedUntil)));
+      // During a gap, an agreement that looks unfunded may have a deposit in the lost ledgers.
+      if (!nextCursor.hasGap) notices.push(...(await expireAgreements(manager, nextCursor.indexedUntil)));
       await insertActivity(manager, batch.activityRows);
       await this.notifications.notify(manager, ...notices);
     });

@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import type { AgreementEntity } from '../agreements/agreement.entity.ts';
-import type { Notice } from '../notifications/notifications.service.ts';
+import type { Notice } from '../notifications/notice.ts';
 import { buildNotice } from './notices.ts';
 
 /** The remainder expires with the following ledgers. */

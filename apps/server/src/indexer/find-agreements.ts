@@ -1,8 +1,9 @@
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { AgreementEntity } from '../agreements/agreement.entity.ts';
 
-/** An agreement that was accepted, and so has a contract address, with its milestones in order. */
-export type AcceptedAgreement = AgreementEntity & { contractId: string };
+/** An agreement that was accepted, and so has both parties and a contract address, with its milestones in order. */
+export type AcceptedAgreement = AgreementEntity &
+  Record<'contractId' | 'termsHash' | 'clientPubKey' | 'providerPubKey', string>;
 
 export async function findAcceptedAgreements(
   manager: EntityManager,

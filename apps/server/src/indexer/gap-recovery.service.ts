@@ -1,13 +1,12 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { Any, EntityManager, In, LessThanOrEqual } from 'typeorm';
+import { Any, EntityManager, In } from 'typeorm';
 import { AgreementEntity } from '../agreements/agreement.entity.ts';
 import { RpcClient } from '../stellar/rpc-client.ts';
-import { TransactionEntity } from '../transactions/transaction.entity.ts';
 import { BatchWriterService } from './batch-writer.service.ts';
 import { getCursorLedger } from './event-page.ts';
 import { findAcceptedAgreements } from './find-agreements.ts';
 import type { IndexerCursorEntity } from './indexer-cursor.entity.ts';
-import type { AgreementUpdate } from './sync-agreement.ts';
+import { LostDepositsService } from './lost-deposits.service.ts';
 
 /** The oldest ledgers are skipped too, since they could leave retention before the next request. */
 const RETENTION_MARGIN_LEDGERS = 5;
@@ -21,6 +20,7 @@ export class GapRecoveryService {
   constructor(
     private readonly manager: EntityManager,
     private readonly rpc: RpcClient,
+    private readonly lostDeposits: LostDepositsService,
     private readonly writer: BatchWriterService,
   ) {}
 
@@ -33,18 +33,17 @@ export class GapRecoveryService {
     this.logger.error(
       `The events of ledgers ${cursor.ledger + 1} to ${ledger} are lost; recovering from contract storage`,
     );
-    const batch = {
-      updates: await this.findConfirmedFundings(ledger, cursor.indexedUntil),
-      activityRows: [],
-    };
-    await this.writer.commitBatch(batch, cursor, { eventCursor: null, ledger, hasGap: true });
+    const nextCursor = { ...cursor, eventCursor: null, ledger, hasGap: true };
+    const updates = await this.lostDeposits.findConfirmedDeposits(nextCursor);
+    await this.writer.commitBatch({ updates, activityRows: [] }, cursor, nextCursor);
     return true;
   }
 
   /** Runs once the indexer has caught up, so that a long recovery cannot let the cursor leave retention again. */
   async syncOpenAgreements(initialCursor: IndexerCursorEntity, signal: AbortSignal): Promise<void> {
-    const ids = await this.findAgreementIds(['Protected', 'Disputed']);
-    let cursor = initialCursor;
+    const ids = await this.findFundedAgreementIds();
+    const deposits = await this.lostDeposits.findUnverifiedDeposits(initialCursor);
+    let cursor = await this.writer.commitBatch({ updates: deposits, activityRows: [] }, initialCursor, {});
     for (let offset = 0; cursor.hasGap && !signal.aborted; offset += AGREEMENTS_PER_BATCH) {
       const end = offset + AGREEMENTS_PER_BATCH;
       const agreements = await findAcceptedAgreements(this.manager, { id: Any(ids.slice(offset, end)) });
@@ -55,31 +54,10 @@ export class GapRecoveryService {
     }
   }
 
-  /**
-   * A deposit in the lost ledgers can be verified only if this server built it and saw it confirmed.
-   * It is dated `lostSince`, the start of those ledgers.
-   */
-  private async findConfirmedFundings(lastLostLedger: number, lostSince: Date): Promise<AgreementUpdate[]> {
-    const deposits = await this.manager.findBy(TransactionEntity, {
-      agreementId: Any(await this.findAgreementIds(['Accepted'])),
-      type: 'fund',
-      status: 'Confirmed',
-      ledger: LessThanOrEqual(lastLostLedger),
-    });
-    const agreements = await findAcceptedAgreements(this.manager, {
-      id: Any(deposits.flatMap(({ agreementId }) => agreementId ?? [])),
-    });
-    return agreements.flatMap((agreement) =>
-      deposits
-        .filter(({ agreementId }) => agreementId === agreement.id)
-        .map(({ hash }) => ({ agreement, funding: { at: lostSince, txHash: hash }, eventChanges: [] })),
-    );
-  }
-
-  private async findAgreementIds(statuses: AgreementEntity['status'][]): Promise<string[]> {
+  private async findFundedAgreementIds(): Promise<string[]> {
     const agreements = await this.manager.find(AgreementEntity, {
       select: { id: true },
-      where: { status: In(statuses) },
+      where: { status: In(['Protected', 'Disputed']) },
     });
     return agreements.map(({ id }) => id);
   }

@@ -7,6 +7,7 @@ import { BatchWriterService } from './batch-writer.service.ts';
 import { GapRecoveryService } from './gap-recovery.service.ts';
 import { IndexerCursorEntity } from './indexer-cursor.entity.ts';
 import { IndexerService } from './indexer.service.ts';
+import { LostDepositsService } from './lost-deposits.service.ts';
 import { TransactionDetailsService } from './transaction-details.service.ts';
 
 @Module({
@@ -16,6 +17,7 @@ import { TransactionDetailsService } from './transaction-details.service.ts';
     BatchLoaderService,
     BatchWriterService,
     GapRecoveryService,
+    LostDepositsService,
     TransactionDetailsService,
   ],
 })

@@ -39,7 +39,7 @@ export type MilestoneChange = Delivery | DisputeOpening | Settlement;
 export function toMilestoneChange(
   event: Exclude<EscrowEvent, { name: 'funded' }>,
   txHash: string,
-  clientPubKey: string | null,
+  clientPubKey: string,
 ): MilestoneChange {
   const origin = { index: event.index, at: event.at, txHash };
   switch (event.name) {

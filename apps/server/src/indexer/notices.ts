@@ -1,7 +1,7 @@
 import type { Role } from '@tramo/domain';
 import type { NotificationType } from '@tramo/domain/schemas';
 import type { AgreementEntity } from '../agreements/agreement.entity.ts';
-import type { Notice } from '../notifications/notifications.service.ts';
+import type { Notice } from '../notifications/notice.ts';
 import type { MilestoneChange } from './milestone-changes.ts';
 import { getAttribution } from './timeline.ts';
 

@@ -2,7 +2,7 @@ import { deriveFundedStatus, isMilestoneSettled, sumAmounts } from '@tramo/domai
 import type { EntityManager } from 'typeorm';
 import { AgreementEventEntity } from '../agreements/agreement-event.entity.ts';
 import { AgreementEntity } from '../agreements/agreement.entity.ts';
-import type { Notice } from '../notifications/notifications.service.ts';
+import type { Notice } from '../notifications/notice.ts';
 import type { EscrowSnapshot } from '../stellar/ledger-reader.ts';
 import type { IndexerPosition } from './event-page.ts';
 import type { AcceptedAgreement } from './find-agreements.ts';
@@ -16,7 +16,7 @@ import { buildMilestoneNotices, buildNotice } from './notices.ts';
 import { buildTimelineEntries, type Funding } from './timeline.ts';
 import { writeMilestoneChange } from './write-milestone-change.ts';
 
-/** What one batch learned about an agreement whose deployment is verified. */
+/** What one batch learned about a funded agreement. */
 export interface AgreementUpdate {
   /** As stored before the batch. */
   agreement: AcceptedAgreement;
@@ -46,7 +46,7 @@ export async function syncAgreement(
   const status = deriveFundedStatus(
     agreement.milestones.map((milestone) => getLastStatus(milestone, changes)),
   );
-  const escrowProblem = findEscrowProblem(snapshot);
+  const escrowProblem = findEscrowProblem(snapshot, funding ? funding.txHash : agreement.fundingTxHash);
   await manager.update(AgreementEntity, agreement.id, {
     status,
     escrowBalance: snapshot.balance.amount,
@@ -60,14 +60,28 @@ export async function syncAgreement(
     timeline.map((entry) => ({ ...entry, agreementId: agreement.id })),
   );
 
-  const fundingNotices = funding && !escrowProblem ? [buildNotice('funded', agreement, 'client')] : [];
-  return [...fundingNotices, ...buildMilestoneNotices(agreement, changes)];
+  const notices = funding && !escrowProblem ? [buildNotice('funded', agreement, 'client')] : [];
+  // Settling the last milestone ends a problem too, but leaves nothing to protect.
+  if (escrowProblem !== agreement.escrowProblem && sumUnpaidAmounts(snapshot) > 0n) {
+    const type = escrowProblem ? 'protectionLost' : 'protectionRestored';
+    notices.push({ ...buildNotice(type, agreement, null), occurrenceId: String(snapshot.latestLedger) });
+  }
+  return [...notices, ...buildMilestoneNotices(agreement, changes)];
 }
 
-/** The verified constructor transferred the total, so only the issuer can have caused either problem. */
-function findEscrowProblem({ storage, balance }: EscrowSnapshot): AgreementEntity['escrowProblem'] {
-  const unpaidMilestones = storage.milestones.filter(({ status }) => !isMilestoneSettled(status));
-  if (unpaidMilestones.length === 0) return null;
-  if (!balance.isAuthorized) return 'frozen';
-  return balance.amount < sumAmounts(unpaidMilestones.map(({ amount }) => amount)) ? 'shortfall' : null;
+/** A verified constructor transferred the total, so only the issuer can have caused a shortfall. */
+function findEscrowProblem(
+  snapshot: EscrowSnapshot,
+  fundingTxHash: string | null,
+): AgreementEntity['escrowProblem'] {
+  const unpaidAmount = sumUnpaidAmounts(snapshot);
+  if (unpaidAmount > 0n && !snapshot.balance.isAuthorized) return 'frozen';
+  if (fundingTxHash === null) return 'unverified';
+  return snapshot.balance.amount < unpaidAmount ? 'shortfall' : null;
+}
+
+function sumUnpaidAmounts({ storage }: EscrowSnapshot): bigint {
+  return sumAmounts(
+    storage.milestones.filter(({ status }) => !isMilestoneSettled(status)).map(({ amount }) => amount),
+  );
 }

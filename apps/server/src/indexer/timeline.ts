@@ -5,7 +5,8 @@ import type { MilestoneChange } from './milestone-changes.ts';
 
 export interface Funding {
   at: Date;
-  txHash: string;
+  /** Null if the transaction left RPC retention before it was verified. */
+  txHash: string | null;
 }
 
 type TimelineEntry = Omit<AgreementEventEntity, 'id' | 'agreementId'>;

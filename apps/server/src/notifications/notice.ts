@@ -14,6 +14,8 @@ export interface Notice {
   milestoneId?: string | null;
   /** The statement of a `statementAdded` notice. */
   statementId?: string;
+  /** Distinguishes notices of a type that one agreement or milestone can have more than once. */
+  occurrenceId?: string | null;
   /** Public keys. */
   recipients: string[];
 }
@@ -79,17 +81,16 @@ function buildContexts(
     .map((recipient) => ({
       ...subject,
       type: notice.type,
-      occurrenceKey: getOccurrenceKey(notice, subject.milestone),
+      occurrenceKey: getOccurrenceKey(notice),
       role: recipient.publicKey === subject.agreement.clientPubKey ? 'client' : 'provider',
       recipient,
       counterpartyName: parties.find((party) => party !== recipient)?.displayName ?? null,
     }));
 }
 
-/** A payout that goes on to fail for another reason is reported again. */
-function getOccurrenceKey(notice: Notice, milestone: MilestoneEntity | undefined): string {
+function getOccurrenceKey(notice: Notice): string {
   const key = `${notice.type}:${notice.statementId ?? notice.milestoneId ?? notice.agreementId}`;
-  return notice.type === 'payoutFailed' ? `${key}:${milestone?.payoutProblem}` : key;
+  return notice.occurrenceId ? `${key}:${notice.occurrenceId}` : key;
 }
 
 function isQuotedBy(notice: Notice, statement: StatementEntity): boolean {

@@ -12,6 +12,8 @@ interface MailStyle {
 const MAIL_STYLES: Record<NotificationType, MailStyle> = {
   accepted: { label: 'Not protected yet', tone: 'warning' },
   funded: { label: 'Protected', tone: 'success', actionLabel: 'Check it in Tramo' },
+  protectionLost: { label: 'Not protected', tone: 'danger' },
+  protectionRestored: { label: 'Protected', tone: 'success', actionLabel: 'Check it in Tramo' },
   delivered: { label: 'Your turn', tone: 'accent', actionLabel: 'Review the delivery' },
   reviewEnding: { label: 'Your turn', tone: 'warning', actionLabel: 'Review the delivery' },
   deadlineNear: { label: 'Your turn', tone: 'warning', actionLabel: 'Record delivery' },

@@ -1,5 +1,5 @@
 import { formatAmount, getAssetCode, GRACE_PERIOD_DAYS } from '@tramo/domain';
-import type { NotificationType, PayoutProblem } from '@tramo/domain/schemas';
+import type { Escrow, NotificationType, PayoutProblem } from '@tramo/domain/schemas';
 import type { NoticeContext } from './notice.ts';
 
 export interface NotificationText {
@@ -30,6 +30,14 @@ const TEXT_BUILDERS: Record<NotificationType, TextBuilder> = {
   funded: ({ isClient, work, amount }) => ({
     title: 'Funds protected',
     body: `${amount} is locked for ${work}. ${isClient ? 'Your provider' : 'You'} can start the work.`,
+  }),
+  protectionLost: (phrases, { agreement }) => ({
+    title: 'Funds not protected',
+    body: describeEscrowProblem(phrases, agreement.escrowProblem),
+  }),
+  protectionRestored: ({ work }) => ({
+    title: 'Funds protected again',
+    body: `The money locked for ${work} can be paid again, so the work can continue.`,
   }),
   delivered: ({ counterparty, work, amount }, { agreement: { autoRelease, reviewDays } }) => ({
     title: 'Delivery ready for review',
@@ -107,6 +115,22 @@ function describeSettlement({ isClient, amount }: Phrases, isRefund: boolean): s
   return isRefund
     ? `${amount} was returned to ${isClient ? 'your wallet' : 'your client'}`
     : `${amount} was paid to ${isClient ? 'your provider' : 'your wallet'}`;
+}
+
+function describeEscrowProblem({ isClient, work, assetCode }: Phrases, problem: Escrow['problem']): string {
+  if (problem === 'unverified') {
+    return (
+      `${work} was funded while Tramo was offline, so the deposit couldn’t be verified. ` +
+      (isClient
+        ? `Ask your provider to refund it, or take back each undelivered milestone ${GRACE_PERIOD_DAYS} days after its deadline.`
+        : 'Don’t start the work: refund each milestone, and ask your client to fund a new agreement.')
+    );
+  }
+  const cause =
+    problem === 'frozen'
+      ? `froze the money locked for ${work}. Nothing can be paid or refunded until they lift the freeze.`
+      : `took money out of ${work}. What is left doesn’t cover the unpaid milestones.`;
+  return `The issuer of ${assetCode} ${cause}${isClient ? '' : ' Pause the work.'}`;
 }
 
 function describePayoutProblem({ isClient, assetCode }: Phrases, problem?: PayoutProblem | null): string {

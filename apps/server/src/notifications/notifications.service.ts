@@ -11,8 +11,6 @@ import { loadNoticeContexts, type Notice, type NoticeContext } from './notice.ts
 import { buildNotificationMail, shouldSendEmail } from './notification-mail.ts';
 import { buildNotificationText } from './notification-text.ts';
 
-export type { Notice };
-
 const INSERT_SQL = `
   INSERT INTO notifications (occurrence_key, recipient, type, agreement_id, milestone_index, title, body, created_at)
   SELECT occurrence_key, recipient, type, agreement_id, milestone_index, title, body, $2

@@ -83,6 +83,8 @@ export class AutoReleaseService implements OnModuleInit {
       const recipients = [payout.client, payout.provider];
       await this.notifications.notify(transaction, {
         type: 'payoutFailed',
+        // A payout that goes on to fail for another reason is reported again.
+        occurrenceId: payoutProblem,
         agreementId,
         milestoneId,
         recipients,

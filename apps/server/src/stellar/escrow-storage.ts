@@ -15,6 +15,8 @@ export interface EscrowMilestone {
 }
 
 export interface EscrowStorage {
+  /** Hexadecimal; the code that the instance runs now. */
+  wasmHash: string;
   arbiter: string;
   autoRelease: boolean;
   client: string;
@@ -34,16 +36,18 @@ interface RawEscrow {
   token: string;
 }
 
-/** The instance must belong to a verified deployment; other code could store anything under the key. */
+/** Throws or returns arbitrary values unless the escrow's own constructor wrote the storage. */
 export function parseEscrowStorage(instanceRead: LedgerRead): EscrowStorage {
-  const instance = parseContractData(instanceRead);
-  const storage = instance.type === 'scvContractInstance' ? instance.value.storage : null;
-  const entry = storage?.find(({ key }) => key.equals(ESCROW_KEY));
-  if (!entry) throw new TypeError('The contract instance has no "escrow" storage entry');
+  const data = parseContractData(instanceRead);
+  const instance = data.type === 'scvContractInstance' ? data.value : null;
+  const entry = instance?.storage?.find(({ key }) => key.equals(ESCROW_KEY));
+  if (!entry || instance?.executable.type !== 'contractExecutableWasm')
+    throw new TypeError('Expected a Wasm contract instance with an "escrow" storage entry');
 
   const { auto_release, review_days, milestones, ...addresses } = scValToNative(entry.val) as RawEscrow;
   return {
     ...addresses,
+    wasmHash: instance.executable.value.toXdr('hex'),
     autoRelease: auto_release,
     reviewDays: review_days,
     milestones: milestones.map(({ amount, deadline, delivered_at, status }) => ({

@@ -79,10 +79,6 @@ export class LedgerReader {
     return this.readEntries(keys, parseContractBalance);
   }
 
-  getEscrow(contractId: string): Promise<EscrowStorage | null> {
-    return this.readEntry(buildInstanceKey(contractId), parseEscrowStorage);
-  }
-
   /** Each escrow's two keys are adjacent, so one request, and therefore one ledger, answers both. */
   async getEscrowSnapshots(holdings: ContractHolding[]): Promise<(EscrowSnapshot | null)[]> {
     const reads = await this.rpc.getLedgerEntries(

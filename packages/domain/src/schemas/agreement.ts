@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { AGREEMENT_STATUSES, ROLES } from '../agreement-status.ts';
-import { SHARE_CODE_LENGTH } from '../share-code.ts';
 import { TEXT_RULES } from '../text.ts';
 import {
   amountSchema,
@@ -40,7 +39,7 @@ export const agreementInputSchema = z.object({
 export type AgreementInput = z.infer<typeof agreementInputSchema>;
 
 /** The share code proves that the caller holds the link; the agreement's id alone grants nothing. */
-export const acceptanceSchema = z.object({ shareCode: z.string().length(SHARE_CODE_LENGTH) });
+export const acceptanceSchema = z.object({ shareCode: z.string() });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
 
 export const partySchema = z.object({
@@ -81,11 +80,12 @@ export type AgreementEvent = z.infer<typeof agreementEventSchema>;
 
 export const escrowSchema = z.object({
   fundedAt: instantSchema,
-  fundingTxHash: hashSchema,
+  /** null for an unverified deposit. */
+  fundingTxHash: hashSchema.nullable(),
   /** The contract's balance on the network. */
   balance: amountSchema,
-  /** Set when the issuer froze or clawed back the balance. */
-  problem: z.enum(['frozen', 'shortfall']).nullable(),
+  /** Set when the issuer froze or clawed back the balance, or the deposit's transaction could not be checked. */
+  problem: z.enum(['frozen', 'shortfall', 'unverified']).nullable(),
 });
 export type Escrow = z.infer<typeof escrowSchema>;
 

@@ -4,6 +4,8 @@ import { createPageSchema, idSchema, instantSchema } from './common.ts';
 export const notificationTypeSchema = z.enum([
   'accepted',
   'funded',
+  'protectionLost',
+  'protectionRestored',
   'delivered',
   'reviewEnding',
   'deadlineNear',

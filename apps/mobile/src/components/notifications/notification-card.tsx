@@ -11,6 +11,8 @@ import { Card, Circle, IconCircle, Text, type IconName } from '../ui';
 const ICONS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   accepted: { icon: 'checkmark', tone: 'accent' },
   funded: { icon: 'shield-checkmark-outline', tone: 'success' },
+  protectionLost: { icon: 'warning-outline', tone: 'danger' },
+  protectionRestored: { icon: 'shield-checkmark-outline', tone: 'success' },
   delivered: { icon: 'cube-outline', tone: 'accent' },
   reviewEnding: { icon: 'hourglass-outline', tone: 'warning' },
   deadlineNear: { icon: 'calendar-outline', tone: 'warning' },
