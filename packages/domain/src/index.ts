@@ -23,3 +23,5 @@ export * from './text.ts';
 export * from './time.ts';
 export * from './reserve.ts';
 export * from './escrow-terms.ts';
+export * from './escrow-problem.ts';
+export * from './sponsorship.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit, type StreamableFile } from '@nestjs/common';
-import { addDays, getMilestoneActions, HOUR_MS } from '@tramo/domain';
+import { addDays, getMilestoneActions, HOUR_MS, UNCITED_RETENTION_DAYS } from '@tramo/domain';
 import type { Evidence } from '@tramo/domain/schemas';
 import pLimit from 'p-limit';
 import { EntityManager, In, IsNull, LessThan } from 'typeorm';
@@ -18,7 +18,6 @@ import { EvidenceStorageService } from './evidence-storage.service.ts';
 import { EvidenceEntity } from './evidence.entity.ts';
 import { toEvidence } from './evidence.mapper.ts';
 
-const UNCITED_RETENTION_DAYS = 1;
 /** Longer than an RPC server keeps events, so that an indexer that is catching up still finds its statement. */
 export const UNCONFIRMED_RETENTION_DAYS = 30;
 
@@ -51,7 +50,7 @@ export class EvidenceService implements OnModuleInit {
     await this.assertAcceptsEvidence(publicKey, milestoneId);
     if (!upload) throw createValidationError({ file: 'Choose a file to attach.' });
 
-    const file = await sanitizeUpload(upload.path, upload.originalname);
+    const file = await sanitizeUpload(upload);
     const evidence = {
       ...file,
       id: randomUUID(),
@@ -70,7 +69,7 @@ export class EvidenceService implements OnModuleInit {
   }
 
   async downloadEvidence(publicKey: string, id: string): Promise<StreamableFile> {
-    return this.storage.createDownload(await this.getVisibleEvidence(publicKey, id));
+    return this.storage.downloadFile(await this.getVisibleEvidence(publicKey, id));
   }
 
   /** A file that an unconfirmed statement cites is left to the cleanup task: its hash may already be signed. */
