@@ -5,6 +5,9 @@ import type { FeeQuote } from './schemas/index.ts';
 /** A fee rate is a decimal fraction from 0 to 1: "0.01" is 1%. */
 export const FEE_RATE_PATTERN = /^(?:0(?:\.\d{1,18})?|1(?:\.0{1,18})?)$/;
 
+/** The server does not start with a higher rate, and the app does not sign one. */
+export const MAX_OPERATOR_FEE_RATE = 0.1;
+
 function parseFeeRate(feeRate: string): { numerator: bigint; denominator: bigint } {
   if (!FEE_RATE_PATTERN.test(feeRate)) {
     throw new RangeError(`feeRate must be a decimal between 0 and 1, got "${feeRate}"`);
@@ -40,10 +43,16 @@ export interface FeeQuoteInput {
   networkFee: bigint;
 }
 
-/** The network fee is in XLM, so it is part of `total` only for XLM. */
+type DebitInput = Omit<FeeQuoteInput, 'feeRate'> & { operatorFee: bigint };
+
+/** Returns what leaves the balance of `assetId`. The network fee is in XLM, so it counts only for XLM. */
+export function calculateDebit({ assetId, amount, operatorFee, networkFee }: DebitInput): bigint {
+  return amount + operatorFee + (assetId === NATIVE_ASSET_ID ? networkFee : 0n);
+}
+
 export function buildFeeQuote({ assetId, amount, feeRate, networkFee }: FeeQuoteInput): FeeQuote {
   const operatorFee = calculateOperatorFee(amount, feeRate);
-  const total = amount + operatorFee + (assetId === NATIVE_ASSET_ID ? networkFee : 0n);
+  const total = calculateDebit({ assetId, amount, operatorFee, networkFee });
   return {
     networkFee: toDecimal(networkFee),
     operatorFeePct: feeRate,

@@ -60,7 +60,7 @@ describe('loadConfig', () => {
     ['DATABASE_URL', 'mysql://localhost'],
     ['PUBLIC_URL', 'tramo.example'],
     ['PUBLIC_URL', 'https://tramo.example/api'],
-    ['OPERATOR_FEE_RATE', '1'],
+    ['OPERATOR_FEE_RATE', '0.11'],
     ['OPERATOR_FEE_RATE', '1%'],
     ['CORS_ORIGINS', '*'],
     ['ESCROW_WASM_HASH', 'abc'],

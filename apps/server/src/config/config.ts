@@ -1,5 +1,6 @@
 import { Keypair, Networks } from '@stellar/stellar-sdk';
-import { toStroops } from '@tramo/domain';
+import { MAX_OPERATOR_FEE_RATE, toStroops } from '@tramo/domain';
+import { emailSchema } from '@tramo/domain/schemas';
 import { z } from 'zod';
 import {
   accountSchema,
@@ -43,7 +44,8 @@ export const configSchema = z.object({
 
   OPERATOR_FEE_RATE: z
     .string()
-    .regex(/^0(\.\d{1,7})?$/, 'must be a fraction below 1 with at most 7 decimals, such as 0.01 for 1%')
+    .regex(/^0(\.\d{1,7})?$/, 'must be a fraction with at most 7 decimals, such as 0.01 for 1%')
+    .refine((rate) => Number(rate) <= MAX_OPERATOR_FEE_RATE, `must not exceed ${MAX_OPERATOR_FEE_RATE}`)
     .default('0.01'),
   SPONSORSHIP_DAILY_BUDGET: xlmSchema.prefault('150'),
   COVERED_FEE_DAILY_LIMIT: xlmSchema.prefault('10'),
@@ -52,7 +54,7 @@ export const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
-  ADMIN_EMAILS: createListSchema(z.email('must list email addresses').toLowerCase()),
+  ADMIN_EMAILS: createListSchema(emailSchema),
   AUTH_SECRET: z.string(),
   OPERATOR_API_TOKEN: z.string(),
 

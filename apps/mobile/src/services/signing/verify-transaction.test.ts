@@ -16,6 +16,7 @@ import type { SigningRequest } from './signing-request';
 import { verifyTransaction } from './verify-transaction';
 
 const ATTACKER = buildAddress(66);
+const FEE_TOO_HIGH = expect.objectContaining({ code: 'fee_too_high' });
 const MISMATCH = expect.objectContaining({ code: 'mismatch' });
 
 const milestone = buildMilestone();
@@ -76,9 +77,14 @@ describe('a send', () => {
   it('is refused with a network fee one stroop above the maximum', () => {
     const parameters = { ...prepared.parameters, fee: String(NETWORK.maxNetworkFee + 1n) };
 
-    expect(() => verifyPrepared(SEND_REQUEST, { ...prepared, parameters })).toThrow(
-      expect.objectContaining({ code: 'fee_too_high' }),
-    );
+    expect(() => verifyPrepared(SEND_REQUEST, { ...prepared, parameters })).toThrow(FEE_TOO_HIGH);
+  });
+
+  it('is refused with an operator fee above 10%', () => {
+    const overpriced = buildPreparedTransaction({ ...SEND_ACTION, operatorFee: toStroops('0.55') });
+    const quote = { ...overpriced.quote, operatorFeePct: '0.11' };
+
+    expect(() => verifyPrepared(SEND_REQUEST, { ...overpriced, quote })).toThrow(FEE_TOO_HIGH);
   });
 
   it('is refused with a network fee that is not a number', () => {
@@ -93,6 +99,13 @@ describe('funding', () => {
     const request = { type: 'fund', agreement: { ...agreement, total: '1' } } as const;
 
     expect(verifyPrepared(request, buildPreparedTransaction(fundAction)).quote.total).toBe('25.25002');
+  });
+
+  it('is refused with an operator fee above 10%', () => {
+    const overpriced = { ...agreement, operatorFeeRate: '0.11' };
+    const prepared = buildPreparedTransaction({ type: 'fund', ...deriveEscrowTerms(overpriced, NETWORK) });
+
+    expect(() => verifyPrepared({ type: 'fund', agreement: overpriced }, prepared)).toThrow(FEE_TOO_HIGH);
   });
 
   it.each([

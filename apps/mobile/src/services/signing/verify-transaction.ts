@@ -1,4 +1,4 @@
-import { buildFeeQuote, toEpochSeconds, toStroops, type Instant } from '@tramo/domain';
+import { buildFeeQuote, MAX_OPERATOR_FEE_RATE, toEpochSeconds, toStroops, type Instant } from '@tramo/domain';
 import type { FeeQuote, PreparedTransaction } from '@tramo/domain/schemas';
 import { buildTransaction, type NetworkSettings, type UnsignedTransaction } from '@tramo/stellar';
 
@@ -38,6 +38,12 @@ function getFeeRate(request: SigningRequest, prepared: PreparedTransaction): str
   return request.type === 'send' && !request.isMoveOut ? prepared.quote.operatorFeePct : '0';
 }
 
+function assertFeeLimit(name: string, value: bigint | number, limit: bigint | number): void {
+  if (value > limit) {
+    throw new VerificationError('fee_too_high', `${name} must not exceed ${limit}, got ${value}`);
+  }
+}
+
 function rebuildTransaction(
   request: SigningRequest,
   prepared: PreparedTransaction,
@@ -45,16 +51,13 @@ function rebuildTransaction(
 ): VerifiedTransaction {
   const { parameters, createsAccount } = prepared;
   const networkFee = BigInt(parameters.fee);
-  if (networkFee > network.maxNetworkFee) {
-    throw new VerificationError(
-      'fee_too_high',
-      `fee must not exceed ${network.maxNetworkFee}, got ${networkFee}`,
-    );
-  }
+  const feeRate = getFeeRate(request, prepared);
+  assertFeeLimit('networkFee', networkFee, network.maxNetworkFee);
+  assertFeeLimit('feeRate', Number(feeRate), MAX_OPERATOR_FEE_RATE);
   const quote = buildFeeQuote({
     assetId: getRequestAssetId(request),
     amount: getRequestAmount(request),
-    feeRate: getFeeRate(request, prepared),
+    feeRate,
     networkFee,
   });
   const operatorFee = toStroops(quote.operatorFee);
