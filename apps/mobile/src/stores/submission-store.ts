@@ -3,6 +3,11 @@ import type { TransactionStatus } from '@tramo/domain/schemas';
 import type { SigningRequest } from '../services/signing/signing-request';
 import { createWalletStore } from './create-wallet-store';
 
+export const OUTCOME_UNKNOWN = {
+  code: 'outcome_unknown',
+  message: 'We lost track of this transaction. Check your balance before you try again.',
+};
+
 export interface Submission {
   request: SigningRequest;
   hash: string;
@@ -26,7 +31,7 @@ export function isInFlight(submission: Submission | null): boolean {
 
 /** True if the record of the transaction is lost, so that it must be neither called failed nor repeated. */
 export function isOutcomeUnknown({ failure }: Submission): boolean {
-  return failure?.code === 'outcome_unknown';
+  return failure?.code === OUTCOME_UNKNOWN.code;
 }
 
 /** Does nothing if `hash` is no longer the latest submission, as after the wallet was removed. */

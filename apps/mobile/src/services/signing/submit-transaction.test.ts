@@ -5,7 +5,7 @@ import {
   SEND_ACTION,
   SEND_REQUEST,
 } from '../../../test/wallet-fixtures';
-import { attachWalletStores } from '../../stores/create-wallet-store';
+import { attachWalletStores, flushWalletStores } from '../../stores/create-wallet-store';
 import { useRecentRecipientsStore } from '../../stores/recent-recipients-store';
 import { isOutcomeUnknown, useSubmissionStore } from '../../stores/submission-store';
 import { ApiError } from '../api/api-error';
@@ -21,6 +21,7 @@ const verified = verifyTransaction(SEND_REQUEST, buildPreparedTransaction(SEND_A
   network: NETWORK,
   signer: KEYPAIR.publicKey,
 });
+const NOT_FOUND = new ApiError(404, { code: 'transaction_not_found', message: '' });
 const setItem = jest.fn<Promise<void>, [string, string]>();
 
 function signPayment() {
@@ -96,13 +97,46 @@ describe('syncSubmission', () => {
     expect(getSubmission().status).toBe('signed');
   });
 
-  it('fails with the message of a refusal', async () => {
+  it.each([400, 422])('fails with the message of a refusal with status %s', async (status) => {
     const failure = { code: 'transaction_not_prepared', message: 'Nothing was sent.' };
-    jest.mocked(api.post).mockRejectedValue(new ApiError(422, failure));
+    jest.mocked(api.post).mockRejectedValue(new ApiError(status, failure));
+    jest.mocked(api.get).mockRejectedValue(NOT_FOUND);
 
     await syncSubmission(getSubmission());
 
     expect(getSubmission()).toMatchObject({ status: 'failed', failure });
+  });
+
+  it('stays pending when a retry is refused after the server accepted the first request', async () => {
+    jest.mocked(api.post).mockRejectedValue(new ApiError(403, { code: 'forbidden', message: '' }));
+    jest.mocked(api.get).mockResolvedValue(buildStatusResponse('pending'));
+
+    await syncSubmission(getSubmission());
+
+    expect(getSubmission().status).toBe('pending');
+  });
+
+  it('posts a stored envelope although a later write of another store fails', async () => {
+    jest.mocked(api.post).mockResolvedValue(buildStatusResponse('pending'));
+    setItem.mockRejectedValueOnce(new Error('The disk is full'));
+    useRecentRecipientsStore.setState({ recipients: [] });
+    await expect(flushWalletStores()).rejects.toThrow('The disk is full');
+
+    await syncSubmission(getSubmission());
+
+    expect(getSubmission().status).toBe('pending');
+  });
+
+  it('ignores a pending response that arrives after the confirmation', async () => {
+    const signedSubmission = getSubmission();
+    jest
+      .mocked(api.post)
+      .mockResolvedValueOnce(buildStatusResponse('confirmed'))
+      .mockResolvedValueOnce(buildStatusResponse('pending'));
+
+    await Promise.all([syncSubmission(signedSubmission), syncSubmission(signedSubmission)]);
+
+    expect(getSubmission().status).toBe('confirmed');
   });
 
   it('remembers the recipient only after confirmation', async () => {
@@ -120,7 +154,7 @@ describe('syncSubmission', () => {
 
   it('ends with an unknown outcome when the server has lost an acknowledged transaction', async () => {
     jest.mocked(api.post).mockResolvedValue(buildStatusResponse('pending'));
-    jest.mocked(api.get).mockRejectedValue(new ApiError(404, { code: 'transaction_not_found', message: '' }));
+    jest.mocked(api.get).mockRejectedValue(NOT_FOUND);
 
     await syncSubmission(getSubmission());
     await syncSubmission(getSubmission());

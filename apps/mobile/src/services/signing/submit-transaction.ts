@@ -5,6 +5,7 @@ import { flushWalletStores } from '../../stores/create-wallet-store';
 import { addRecentRecipient } from '../../stores/recent-recipients-store';
 import {
   isInFlight,
+  OUTCOME_UNKNOWN,
   updateSubmission,
   useSubmissionStore,
   type Submission,
@@ -17,18 +18,20 @@ import { unlockKeypair } from '../vault/unlock';
 import type { SigningRequest } from './signing-request';
 import { isQuoteExpired, type VerifiedTransaction } from './verify-transaction';
 
-/** With these statuses the server states that it did not store the envelope. */
-const REFUSAL_STATUSES = [403, 404, 409, 422];
+/** With these statuses the server states that this request stored nothing, and that a retry would not either. */
+const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 422];
 const AFFECTED_QUERY_KEYS = [['account'], ['activity'], ['agreements']];
 
 export type SigningOutcome = 'signed' | 'cancelled' | 'expired' | 'notStored';
 
 let isUnlocking = false;
+let envelopeWrite: Promise<void> | undefined;
 
 async function storeSubmission(submission: Submission): Promise<SigningOutcome> {
   try {
     useSubmissionStore.setState({ submission });
-    await flushWalletStores();
+    envelopeWrite = flushWalletStores();
+    await envelopeWrite;
     return 'signed';
   } catch {
     useSubmissionStore.setState({ submission: null });
@@ -68,26 +71,32 @@ function isRefusal(error: unknown): error is ApiError {
   );
 }
 
+/** Resolves to null if the server has no submitted transaction with `hash`. */
+async function fetchStatus(hash: string): Promise<TransactionStatus | null> {
+  try {
+    return (await api.get<TransactionStatus>(`/tx/${hash}`)).data;
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'transaction_not_found') return null;
+    throw error;
+  }
+}
+
 async function postEnvelope({ hash, envelopeXdr }: Submission): Promise<TransactionStatus> {
   // An envelope that is posted before it is on disk would be forgotten by a restart, and paid again.
-  await flushWalletStores();
+  await envelopeWrite;
   try {
     return (await api.post<TransactionStatus>('/tx/submit', { envelopeXdr })).data;
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    return { hash, status: 'failed', failure: { code: error.code, message: error.message } };
+    // The server may have accepted an earlier request whose response was lost.
+    const failure = { code: error.code, message: error.message };
+    return (await fetchStatus(hash)) ?? { hash, status: 'failed', failure };
   }
 }
 
-async function fetchStatus(hash: string): Promise<TransactionStatus> {
-  try {
-    return (await api.get<TransactionStatus>(`/tx/${hash}`)).data;
-  } catch (error) {
-    // A server restored from a backup has lost the transaction. Polling forever would block all signing.
-    if (!(error instanceof ApiError && error.code === 'transaction_not_found')) throw error;
-    const message = 'We lost track of this transaction. Check your balance before you try again.';
-    return { hash, status: 'failed', failure: { code: 'outcome_unknown', message } };
-  }
+async function pollStatus(hash: string): Promise<TransactionStatus> {
+  // A server restored from a backup has lost the transaction. Polling forever would block all signing.
+  return (await fetchStatus(hash)) ?? { hash, status: 'failed', failure: OUTCOME_UNKNOWN };
 }
 
 /**
@@ -96,8 +105,10 @@ async function fetchStatus(hash: string): Promise<TransactionStatus> {
  */
 export async function syncSubmission(submission: Submission): Promise<TransactionStatus> {
   const { hash, request, signedAt } = submission;
-  const result = submission.status === 'signed' ? await postEnvelope(submission) : await fetchStatus(hash);
-  if (result.status === submission.status) return result;
+  const result = submission.status === 'signed' ? await postEnvelope(submission) : await pollStatus(hash);
+  // The response to an abandoned request can arrive after the final one.
+  const isObsolete = !isInFlight(useSubmissionStore.getState().submission);
+  if (isObsolete || result.status === submission.status) return result;
 
   updateSubmission(hash, { status: result.status, failure: result.failure });
   if (result.status === 'confirmed' && request.type === 'send') {
