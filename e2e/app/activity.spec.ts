@@ -1,10 +1,18 @@
 import { Asset, Keypair, Memo, Operation } from '@stellar/stellar-sdk';
 import { createDeliveredAgreement, XLM, type TestStack } from '@tramo/dev-stack';
 import { toStroops } from '@tramo/domain';
+import type { ActivityItem } from '@tramo/domain/schemas';
 import { SdkClient } from '../api/support/sdk-client.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getButton, getHeading, getText, pressButton } from '../support/phone.ts';
-import { createRandomAddress, getRow } from '../support/wallet.ts';
+import {
+  completeSigning,
+  createRandomAddress,
+  createSimilarAddress,
+  getRow,
+  submitAmount,
+  transformResponses,
+} from '../support/wallet.ts';
 
 async function payWithSdk(stack: TestStack, destination: string, amounts: string[], memo?: Memo) {
   const sender = Keypair.random();
@@ -44,6 +52,45 @@ test('lists a pending payment first, and confirms it with its fee in the open de
 
   await expect(page.getByRole('status', { name: 'Status: Confirmed' })).toBeVisible();
   await expect(getRow(page, 'Operator fee, 0.45 XLM')).toBeVisible();
+  await expect(getRow(page, /^Total, 45\.45\d+ XLM$/)).toBeVisible();
+});
+
+test('names a recipient and pays them again', async ({ stack, openPhone }) => {
+  const user = await stack.createUser();
+  const destination = createRandomAddress();
+  await user.sendPayment({ destination, assetId: XLM, amount: '45' });
+  const page = await openPhone({ user, path: '/activity' });
+  await pressButton(page, /^Sent/);
+  await pressButton(page, /^Add a name/);
+  await page.getByRole('textbox', { name: 'Name' }).fill(' Ana  Ruiz ');
+  await pressButton(page, 'Save name');
+
+  await page.goto('/activity');
+  await pressButton(page, /^Sent To Ana Ruiz/);
+  await pressButton(page, 'Send again');
+  await pressButton(page, 'Continue');
+  await submitAmount(page, '3');
+  await completeSigning(page, '3 XLM sent');
+
+  expect(stack.network.getBalance(destination, XLM)).toBe(toStroops('48'));
+});
+
+test('warns about a sender who only resembles a paid recipient', async ({ stack, openPhone }) => {
+  const user = await stack.createUser();
+  const destination = createRandomAddress();
+  const counterparty = createSimilarAddress(destination);
+  await user.sendPayment({ destination, assetId: XLM, amount: '45' });
+  await payWithSdk(stack, user.publicKey, ['0.001']);
+  const page = await openPhone({ user, path: '/activity' });
+  // No test can derive the key of a look-alike address, so the sender is replaced in the response.
+  await transformResponses<ActivityItem>(page, `${stack.apiUrl}/activity/*`, (item) => ({
+    ...item,
+    counterparty,
+  }));
+
+  await pressButton(page, /^Received.* \+0\.001 XLM$/);
+
+  await expect(getText(page, 'Don’t copy this address')).toBeVisible();
 });
 
 test('filters agreement activity and links it to the agreement', async ({ stack, openPhone }) => {

@@ -1,5 +1,5 @@
 import { Account, Keypair, MuxedAccount, Transaction } from '@stellar/stellar-sdk';
-import { NETWORK_SETTINGS, USDC } from '@tramo/dev-stack';
+import { NETWORK_SETTINGS, USDC, XLM } from '@tramo/dev-stack';
 import { shortenAddress, toStroops } from '@tramo/domain';
 import { buildPaymentUri, encodeStrKey } from '@tramo/stellar';
 import { expect, test } from '../support/fixtures.ts';
@@ -71,6 +71,19 @@ test('asks before it accepts an address that only resembles a recent one', async
   await expect(getHeading(page, 'This is a different address').last()).toBeVisible();
   await pressButton(page, 'Use the new address');
   await expect(getButton(page, 'Max')).toBeVisible();
+});
+
+test('knows a recipient who was paid from another phone', async ({ stack, openPhone }) => {
+  const user = await stack.createUser();
+  const address = createRandomAddress();
+  await user.sendPayment({ destination: address, assetId: XLM, amount: '2' });
+  const page = await openPhone({ user, path: '/send' });
+  await expect(getButton(page, new RegExp(`^${shortenAddress(address)} Paid`))).toBeVisible();
+
+  await getAddressField(page).fill(createSimilarAddress(address));
+  await pressButton(page, 'Continue');
+
+  await expect(getButton(page, 'Use the new address')).toBeVisible();
 });
 
 for (const { option, rowName, memoType } of [

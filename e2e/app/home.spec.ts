@@ -119,7 +119,7 @@ test('adds an asset', async ({ stack, openPhone }) => {
 
   await pressButton(page, /^Add asset/);
   await pressButton(page, /USD Coin/);
-  await expect(getRow(page, 'Network reserve, 0.50 XLM')).toBeVisible();
+  await expect(getRow(page, 'Reserved in your wallet, 0.50 XLM')).toBeVisible();
   await completeSigning(page, 'USDC added');
 
   await expect(getButton(page, /^USD Coin USDC 0/)).toBeVisible();

@@ -1,7 +1,14 @@
 import { createDraftAgreement } from '@tramo/dev-stack';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton, getHeading, pressButton, setControls } from '../support/phone.ts';
-import { createRandomAddress, getAddressField } from '../support/wallet.ts';
+import {
+  getButton,
+  getHeading,
+  getUnlockPrompt,
+  pressButton,
+  setAppState,
+  setControls,
+} from '../support/phone.ts';
+import { createRandomAddress, getAddressField, getMemoField } from '../support/wallet.ts';
 
 test('a scanned address starts a payment', async ({ stack, openPhone }) => {
   const page = await openPhone({ user: await stack.createUser() });
@@ -24,6 +31,33 @@ test('a scan within Send returns to the same form', async ({ stack, openPhone })
   await expect(getAddressField(page)).toHaveValue(address);
   await pressButton(page, 'Back');
   await expect(getButton(page, 'Receive')).toBeVisible();
+});
+
+test('a scan does not inherit the memo of an abandoned payment', async ({ stack, openPhone }) => {
+  const page = await openPhone({ user: await stack.createUser() });
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Add memo');
+  await getMemoField(page).fill('123456');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Scan a QR code');
+  await setControls(page, { scannedCode: createRandomAddress() });
+
+  await expect(getButton(page, 'Add memo')).toBeVisible();
+});
+
+test('the camera is off while the app is locked', async ({ stack, openPhone }) => {
+  const page = await openPhone({ user: await stack.createUser(), path: '/scan' });
+  const camera = page.getByLabel('Simulated camera');
+  await expect(camera).toBeAttached();
+  await setControls(page, { skipsLockScreen: false });
+
+  await setAppState(page, 'background');
+  await page.clock.setSystemTime(Date.now() + 61_000);
+  await setAppState(page, 'active');
+
+  await expect(getUnlockPrompt(page)).toBeVisible();
+  await expect(camera).not.toBeAttached();
 });
 
 test('a scanned agreement link opens the agreement', async ({ stack, openPhone }) => {

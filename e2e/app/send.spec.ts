@@ -78,7 +78,7 @@ test('keeps the network fee out of the total of an issued asset', async ({ stack
   await expect(getButton(page, /^USD Coin/)).toContainText('54.55');
 });
 
-test('sends the asset that the user picks', async ({ stack, openPhone }) => {
+test('clears the amount when the user picks another asset', async ({ stack, openPhone }) => {
   const [user, recipient] = await Promise.all([
     stack.createUser({ usdc: '100' }),
     stack.createUser({ usdc: '0' }),
@@ -89,9 +89,10 @@ test('sends the asset that the user picks', async ({ stack, openPhone }) => {
 
   await pressButton(page, 'Change asset, now USDC');
   await page.getByRole('radio', { name: /Stellar Lumens/ }).click();
-  await pressButton(page, 'Send 7 XLM');
+  await enterDigits(page, '3');
+  await pressButton(page, 'Send 3 XLM');
 
-  await expect(getRow(page, 'Asset, XLM')).toBeVisible();
+  await expect(getRow(page, /^Total, 3\.03\d+ XLM/)).toBeVisible();
 });
 
 test('Max sends everything except the reserve and the fees', async ({ stack, openPhone }) => {

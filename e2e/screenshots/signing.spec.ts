@@ -10,7 +10,13 @@ import { linkToAgreement, linkToMilestone } from '../support/agreements.ts';
 import { test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { enterDigits, pressButton, signTransaction } from '../support/phone.ts';
-import { createSimilarAddress, enterRecipient, getAddressField, getMemoField } from '../support/wallet.ts';
+import {
+  createSimilarAddress,
+  enterRecipient,
+  getAddressField,
+  getMemoField,
+  submitAmount,
+} from '../support/wallet.ts';
 import { CAFE_TERMS, createParties } from './agreement-scenes.ts';
 import { captureScene } from './capture-scene.ts';
 
@@ -54,6 +60,14 @@ test('Send', async ({ stack, openPhone }) => {
   await getAddressField(page).fill(createSimilarAddress(recipient.publicKey));
   await pressButton(page, 'Continue');
   await captureScene(page, 'send/similar-address', 'You entered');
+
+  await page.goto('/activity');
+  await pressButton(page, /^Sent/);
+  await captureScene(page, 'activity/detail-send-again', 'Send again');
+  await pressButton(page, 'Send again');
+  await pressButton(page, 'Continue');
+  await submitAmount(page, '450');
+  await captureScene(page, 'sign/review-repeated', 'You pay');
 });
 
 test('the largest payment', async ({ stack, openPhone }) => {

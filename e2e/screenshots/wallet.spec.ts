@@ -35,6 +35,10 @@ test('Home and Activity of a wallet in use', async ({ stack, openPhone }) => {
   stack.network.resumeLedgers();
   await pressButton(page, /^Sent.*18\.25/);
   await captureScene(page, 'activity/detail-payment', 'Transaction hash');
+  await pressButton(page, /^Add a name/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Print shop');
+  await captureScene(page, 'activity/name-address', 'Saved only on this phone');
+  await pressButton(page, 'Save name');
   await pressButton(page, 'Back');
   await pressButton(page, /^Agreement funded/);
   await captureScene(page, 'activity/detail-agreement', 'Transaction hash');

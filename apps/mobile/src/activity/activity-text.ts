@@ -35,12 +35,15 @@ function getHeading({ status, kind }: ActivityItem): ActivityHeading {
   };
 }
 
-export function describeActivity(item: ActivityItem): ActivityText {
+export function describeActivity(
+  item: ActivityItem,
+  counterpartyName = shortenAddress(item.counterparty),
+): ActivityText {
   const isIncoming = item.direction === 'in';
   const counterpartyLabel = isIncoming ? 'From' : 'To';
   return {
     ...getHeading(item),
-    subject: item.agreement?.title ?? `${counterpartyLabel} ${shortenAddress(item.counterparty)}`,
+    subject: item.agreement?.title ?? `${counterpartyLabel} ${counterpartyName}`,
     counterpartyLabel,
     sign: isIncoming ? '+' : '−',
     amountColor: isIncoming ? 'success' : 'text',

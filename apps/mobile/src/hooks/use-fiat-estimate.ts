@@ -1,5 +1,6 @@
 import { estimateFiatValue } from '@tramo/domain';
 
+import { truncateAmount } from '../utils/amount-rounding';
 import { useAvailability } from './use-availability';
 import { useNetworkTime } from './use-network-time';
 import { useProfileQuery } from './use-profile';
@@ -22,8 +23,9 @@ export function useFiatEstimate(): (...amounts: AssetAmount[]) => string | null 
   return (...amounts) => {
     if (!rates || !currency) return null;
     let total = 0;
-    for (const assetAmount of amounts) {
-      const value = estimateFiatValue(rates, { ...assetAmount, currency }, now);
+    for (const { assetId, amount } of amounts) {
+      // Truncated like the balance beside it, so that 9.99 USDC is not estimated at $10.00.
+      const value = estimateFiatValue(rates, { assetId, amount: truncateAmount(amount), currency }, now);
       if (value === null) return null;
       total += value;
     }

@@ -1,17 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import type { DestinationStatus } from '@tramo/domain/schemas';
 import { DestinationError, getAccountId, getMemoError, isPublicKey, type Memo } from '@tramo/stellar';
+import { getStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { findRequestedAssetError, findSimilarAddress } from '../send/send-checks';
-import { api } from '../services/api/client';
+import { findSimilarAddress } from '../send/paid-recipients';
 import { readDestination } from '../send/read-destination';
-import { useRecentRecipientsStore } from '../stores/recent-recipients-store';
-import { applyDestination, useSendDraftStore, type Recipient } from '../stores/send-draft-store';
+import { api } from '../services/api/client';
+import { runSystemPrompt } from '../stores/lock-store';
+import {
+  applyDestination,
+  applyTypedMemo,
+  getDraftMemo,
+  useSendDraftStore,
+  type Recipient,
+} from '../stores/send-draft-store';
 import type { WalletData } from '../utils/holdings';
 
 const ERRORS = {
+  emptyClipboard: { address: 'There’s nothing to paste. Copy the address first.' },
   ownAddress: { address: 'This is your own address.' },
   lookupFailed: { address: 'We couldn’t check this address, so nothing can be sent yet. Try again.' },
   inactiveMuxedAccount: { address: 'This account isn’t active yet. Ask for its address that starts with G.' },
@@ -30,17 +39,12 @@ interface RecipientForm {
   errors: FieldErrors;
   isChecking: boolean;
   similarAddresses: SimilarAddresses | null;
-  /** With `isComplete`, invalid text is reported at once; otherwise the user may still be typing. */
-  changeAddress: (text: string, options?: { isComplete: boolean }) => void;
-  changeMemo: (memo: Memo | null) => void;
+  changeAddress: (text: string) => void;
+  pasteAddress: () => Promise<void>;
+  openScanner: () => void;
+  changeMemo: (memo: Memo) => void;
   submitForm: (options?: { isSimilarityAccepted: boolean }) => void;
   dismissSimilarAddresses: () => void;
-}
-
-function getDraftMemo(): Memo | null {
-  const { memo, request } = useSendDraftStore.getState();
-  if (memo === request?.memo) return memo;
-  return memo?.value.trim() ? { type: memo.type, value: memo.value.trim() } : null;
 }
 
 async function fetchRecipient(input: RecipientInput): Promise<Recipient> {
@@ -48,7 +52,7 @@ async function fetchRecipient(input: RecipientInput): Promise<Recipient> {
   return { ...response.data, ...input };
 }
 
-export function useRecipientForm(wallet: WalletData): RecipientForm {
+export function useRecipientForm(wallet: WalletData, knownAddresses: string[]): RecipientForm {
   const addressText = useSendDraftStore((draft) => draft.addressText);
   const [report, setReport] = useState({ addressText, errors: {} as FieldErrors });
   const [similarAddresses, setSimilarAddresses] = useState<SimilarAddresses | null>(null);
@@ -70,23 +74,37 @@ export function useRecipientForm(wallet: WalletData): RecipientForm {
 
   const lookup = useMutation({ mutationFn: fetchRecipient });
 
+  /** With `isComplete`, invalid text is reported at once; otherwise the user may still be typing. */
   function changeAddress(text: string, { isComplete } = { isComplete: false }): void {
-    const result = readDestination(text);
+    const result = readDestination(text, wallet);
     // The answer to a running lookup is about the previous address.
     lookup.reset();
     if (!(result instanceof DestinationError)) {
-      const assetError = result.assetId && findRequestedAssetError(result.assetId, wallet);
-      if (assetError) useSendDraftStore.setState({ addressText: '' });
-      else applyDestination(result);
-      return reportErrors({ address: assetError });
+      applyDestination(result);
+      return reportErrors({});
     }
-    const isSecretKey = result.code === 'secret_key';
-    useSendDraftStore.setState({ addressText: isSecretKey ? '' : text });
-    reportErrors({ address: isComplete || isSecretKey ? result.message : null });
+    // A secret key must not stay on screen, and nobody corrects a payment request by hand.
+    const isDiscarded = result.code === 'secret_key' || result.code === 'invalid_request';
+    useSendDraftStore.setState({ addressText: isDiscarded ? '' : text });
+    reportErrors({ address: isComplete || isDiscarded ? result.message : null });
+  }
+
+  async function pasteAddress(): Promise<void> {
+    // iOS asks before it lets an app read the clipboard.
+    const text = await runSystemPrompt(getStringAsync);
+    if (text.trim() === '') reportErrors(ERRORS.emptyClipboard);
+    else changeAddress(text, { isComplete: true });
+  }
+
+  function openScanner(): void {
+    // A running lookup would open the amount step for the previous address above the scanner.
+    lookup.reset();
+    Keyboard.dismiss();
+    router.navigate('/scan');
   }
 
   function submitForm({ isSimilarityAccepted } = { isSimilarityAccepted: false }): void {
-    const result = readDestination(addressText);
+    const result = readDestination(addressText, wallet);
     if (result instanceof DestinationError) return reportErrors({ address: result.message });
     const { address } = result;
     if (getAccountId(address) === wallet.account.publicKey) return reportErrors(ERRORS.ownAddress);
@@ -96,7 +114,8 @@ export function useRecipientForm(wallet: WalletData): RecipientForm {
     reportErrors({ memo: memoError });
     if (memoError) return;
 
-    const knownAddresses = useRecentRecipientsStore.getState().recipients.map((recent) => recent.address);
+    // The keyboard would cover the warning sheet, or the keypad of the next step.
+    Keyboard.dismiss();
     const knownAddress = isSimilarityAccepted ? undefined : findSimilarAddress(address, knownAddresses);
     setSimilarAddresses(knownAddress ? { enteredAddress: address, knownAddress } : null);
     if (knownAddress) return;
@@ -113,9 +132,11 @@ export function useRecipientForm(wallet: WalletData): RecipientForm {
     isChecking: lookup.isPending,
     similarAddresses,
     changeAddress,
+    pasteAddress,
+    openScanner,
     changeMemo: (memo) => {
       lookup.reset();
-      useSendDraftStore.setState({ memo });
+      applyTypedMemo(memo);
       reportErrors({});
     },
     submitForm,

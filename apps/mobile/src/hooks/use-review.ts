@@ -60,7 +60,8 @@ export function useReview(request: SigningRequest): Review {
     if (isSigning) return null;
     if (!isOnline) return 'Signing is paused while you’re offline.';
     if (hasSubmissionInFlight) return 'Waiting for your previous transaction to finish.';
-    return verified && isQuoteExpired(verified, now) ? 'Updating the fees…' : null;
+    // A quote that is being replaced could change under the user's finger.
+    return verified && (query.isFetching || isQuoteExpired(verified, now)) ? 'Updating the fees…' : null;
   }
 
   async function confirmRequest(unlockReason: string): Promise<void> {

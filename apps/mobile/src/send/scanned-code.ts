@@ -3,7 +3,6 @@ import { DestinationError, type Destination } from '@tramo/stellar';
 
 import type { WalletData } from '../utils/holdings';
 import { readDestination } from './read-destination';
-import { findRequestedAssetError } from './send-checks';
 
 export type ScannedCode =
   | { type: 'destination'; destination: Destination }
@@ -19,11 +18,8 @@ function readAgreementLink(text: string): ScannedCode {
 }
 
 export function readScannedCode(text: string, wallet: WalletData): ScannedCode {
-  const result = readDestination(text);
-  if (result instanceof DestinationError) {
-    const isUnrecognized = result.code === 'malformed' || result.code === 'empty';
-    return isUnrecognized ? readAgreementLink(text) : { type: 'invalid', message: result.message };
-  }
-  const assetError = result.assetId && findRequestedAssetError(result.assetId, wallet);
-  return assetError ? { type: 'invalid', message: assetError } : { type: 'destination', destination: result };
+  const result = readDestination(text, wallet);
+  if (!(result instanceof DestinationError)) return { type: 'destination', destination: result };
+  const isUnrecognized = result.code === 'malformed' || result.code === 'empty';
+  return isUnrecognized ? readAgreementLink(text) : { type: 'invalid', message: result.message };
 }

@@ -1,19 +1,5 @@
 import { buildAddress, buildWalletData, EURC, USDC } from '../../test/wallet-fixtures';
-import { findDefaultHolding, findRequestedAssetError, findSimilarAddress } from './send-checks';
-
-describe('findSimilarAddress', () => {
-  it('finds a known address with the same ends', () => {
-    expect(findSimilarAddress('GAB222XYZ', ['GCC111AAA', 'GAB111XYZ'])).toBe('GAB111XYZ');
-  });
-
-  it('ignores an address that shares only its start', () => {
-    expect(findSimilarAddress('GAB111AAA', ['GAB111XYZ'])).toBeUndefined();
-  });
-
-  it('accepts an address that was itself paid before', () => {
-    expect(findSimilarAddress('GAB222XYZ', ['GAB111XYZ', 'GAB222XYZ'])).toBeUndefined();
-  });
-});
+import { findDefaultHolding, findRequestedAssetError } from './send-checks';
 
 describe('findRequestedAssetError', () => {
   const wallet = buildWalletData({ native: '10', [EURC]: '10' });
@@ -23,7 +9,18 @@ describe('findRequestedAssetError', () => {
     [USDC, 'This request is for USDC, and you don’t have any.'],
     [EURC, 'EURC: Not offered in Mexico.'],
   ])('answers a request for %s with %s', (assetId, expected) => {
-    expect(findRequestedAssetError(assetId, wallet)).toBe(expected);
+    expect(findRequestedAssetError(assetId, wallet, { initialAssetId: null, isMoveOut: false })).toBe(
+      expected,
+    );
+  });
+
+  it.each([
+    [EURC, null],
+    ['native', 'This request is for XLM, not for what you’re moving out.'],
+  ])('answers a request for %s during a move-out of EURC with %s', (assetId, expected) => {
+    expect(findRequestedAssetError(assetId, wallet, { initialAssetId: EURC, isMoveOut: true })).toBe(
+      expected,
+    );
   });
 });
 

@@ -7,32 +7,29 @@ import {
   NATIVE_ASSET_ID,
 } from '@tramo/domain';
 
-import type { Recipient } from '../stores/send-draft-store';
+import type { Recipient, SendOptions } from '../stores/send-draft-store';
+import { truncateAmount } from '../utils/amount-rounding';
 import type { Formatter } from '../utils/formatter';
 import { findHolding, hasAvailableBalance, type Holding, type WalletData } from '../utils/holdings';
-
-/** People compare the ends of an address, so those are what a forged address matches. */
-const COMPARED_CHARACTER_COUNT = 3;
 
 export interface SendProblem {
   title: string;
   message: string;
 }
 
-/** Returns the known address that `address` only resembles, if there is one. */
-export function findSimilarAddress(address: string, knownAddresses: string[]): string | undefined {
-  if (knownAddresses.includes(address)) return undefined;
-  const prefix = address.slice(0, COMPARED_CHARACTER_COUNT);
-  const suffix = address.slice(-COMPARED_CHARACTER_COUNT);
-  return knownAddresses.find((known) => known.startsWith(prefix) && known.endsWith(suffix));
-}
-
 /** Explains why a payment request for `assetId` cannot be paid. Another asset is never substituted. */
-export function findRequestedAssetError(assetId: string, wallet: WalletData): string | null {
+export function findRequestedAssetError(
+  assetId: string,
+  wallet: WalletData,
+  { isMoveOut, initialAssetId }: SendOptions,
+): string | null {
   const { config, market } = wallet.availability;
   const code = getAssetCode(assetId);
   if (!config.assets.some((asset) => asset.id === assetId)) {
     return `This request is for ${code} from an issuer that Tramo doesn’t support.`;
+  }
+  if (isMoveOut) {
+    return assetId === initialAssetId ? null : `This request is for ${code}, not for what you’re moving out.`;
   }
   const unavailableSubject = findUnavailableSubject(config, listSendSubjects(assetId), market);
   if (unavailableSubject) return describeUnavailableSubject(unavailableSubject, market);
@@ -50,6 +47,10 @@ export function findAssetProblem({ asset, isAuthorized }: Holding, recipient: Re
     : { title: 'This account isn’t active yet', message: 'Until it is, it can receive only XLM.' };
 }
 
+export function describeMaxAmount(maxAmount: bigint, code: string, { formatAmount }: Formatter): string {
+  return `After fees you can send ${formatAmount(truncateAmount(maxAmount), code)}.`;
+}
+
 interface AmountCheck {
   amount: bigint;
   maxAmount: bigint;
@@ -59,17 +60,14 @@ interface AmountCheck {
 
 export function findAmountProblem(
   { amount, maxAmount, code, recipient }: AmountCheck,
-  { formatAmount }: Formatter,
+  format: Formatter,
 ): SendProblem | null {
   if (amount > maxAmount) {
-    return {
-      title: 'Insufficient balance',
-      message: `After fees you can send ${formatAmount(maxAmount, code)}.`,
-    };
+    return { title: 'Insufficient balance', message: describeMaxAmount(maxAmount, code, format) };
   }
   if (amount > 0n && amount < MIN_STARTING_BALANCE && !recipient.isActive) {
     return {
-      title: `Send at least ${formatAmount(MIN_STARTING_BALANCE, 'XLM')}`,
+      title: `Send at least ${format.formatAmount(MIN_STARTING_BALANCE, 'XLM')}`,
       message: 'A new account needs that much to activate.',
     };
   }

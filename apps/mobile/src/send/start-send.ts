@@ -1,14 +1,8 @@
 import { router } from 'expo-router';
 
-import { resetSendDraft } from '../stores/send-draft-store';
+import { resetSendDraft, type SendOptions } from '../stores/send-draft-store';
 
-export function startSend(initialValues?: Parameters<typeof resetSendDraft>[0]): void {
-  resetSendDraft(initialValues);
+export function startSend(options?: SendOptions): void {
+  resetSendDraft(options);
   router.navigate('/send');
-}
-
-/** Opens the scanner outside the send flow, where a scanned address starts a new payment. */
-export function startScan(): void {
-  resetSendDraft();
-  router.navigate('/scan');
 }

@@ -1,7 +1,13 @@
 import type { Destination } from '@tramo/stellar';
 
-import { buildAddress, EURC, USDC } from '../../test/wallet-fixtures';
-import { applyDestination, resetSendDraft, useSendDraftStore } from './send-draft-store';
+import { buildAddress, USDC } from '../../test/wallet-fixtures';
+import {
+  applyDestination,
+  applyTypedMemo,
+  getDraftMemo,
+  resetSendDraft,
+  useSendDraftStore,
+} from './send-draft-store';
 
 const PLAIN_ADDRESS: Destination = { address: buildAddress(8), assetId: null, amount: null, memo: null };
 const REQUEST: Destination = {
@@ -10,14 +16,15 @@ const REQUEST: Destination = {
   amount: 125_000_000n,
   memo: { type: 'id', value: '7' },
 };
+const TYPED_MEMO = { type: 'text', value: 'Rent' } as const;
 
 beforeEach(() => resetSendDraft());
 
-it('drops the memo of a request when another address replaces it', () => {
+it('drops the memo, asset and amount of a request when another address replaces it', () => {
   applyDestination(REQUEST);
   applyDestination(PLAIN_ADDRESS);
 
-  expect(useSendDraftStore.getState().memo).toBeNull();
+  expect(useSendDraftStore.getState()).toMatchObject({ memo: null, assetId: null, amountText: '' });
 });
 
 it('keeps the memo of a request when the same address is entered again', () => {
@@ -27,19 +34,42 @@ it('keeps the memo of a request when the same address is entered again', () => {
   expect(useSendDraftStore.getState().memo).toEqual(REQUEST.memo);
 });
 
+it('drops the memo of a request when the same address makes a request without one', () => {
+  applyDestination(REQUEST);
+  applyDestination({ ...REQUEST, memo: null });
+
+  expect(getDraftMemo()).toBeNull();
+});
+
+it('drops a memo that was typed for another address', () => {
+  applyDestination(PLAIN_ADDRESS);
+  applyTypedMemo(TYPED_MEMO);
+
+  applyDestination({ ...PLAIN_ADDRESS, address: buildAddress(10) });
+
+  expect(getDraftMemo()).toBeNull();
+});
+
 it('keeps a memo that was typed before the address', () => {
-  const memo = { type: 'text', value: 'Rent' } as const;
-  useSendDraftStore.setState({ memo });
+  applyTypedMemo(TYPED_MEMO);
 
   applyDestination(PLAIN_ADDRESS);
 
-  expect(useSendDraftStore.getState().memo).toEqual(memo);
+  expect(getDraftMemo()).toEqual(TYPED_MEMO);
 });
 
-it('keeps the asset of a move-out when a request names another', () => {
-  resetSendDraft({ assetId: EURC, isMoveOut: true });
-
+it('keeps a memo that was typed after the previous address was erased', () => {
   applyDestination(REQUEST);
+  useSendDraftStore.setState({ addressText: '' });
+  applyTypedMemo(TYPED_MEMO);
 
-  expect(useSendDraftStore.getState().assetId).toBe(EURC);
+  applyDestination(PLAIN_ADDRESS);
+
+  expect(useSendDraftStore.getState()).toMatchObject({ memo: TYPED_MEMO, amountText: '' });
+});
+
+it('does not trim the memo of a request', () => {
+  applyDestination({ ...REQUEST, memo: { type: 'text', value: ' 7 ' } });
+
+  expect(getDraftMemo()?.value).toBe(' 7 ');
 });

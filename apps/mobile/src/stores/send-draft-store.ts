@@ -9,42 +9,73 @@ export interface Recipient extends DestinationStatus {
   memo: Memo | null;
 }
 
-interface SendDraft {
-  addressText: string;
-  /** null while the memo field is closed. */
-  memo: Memo | null;
-  /** The address and memo of a payment request. That memo is sent byte for byte unless the user edits it. */
-  request: { address: string; memo: Memo } | null;
-  recipient: Recipient | null;
-  assetId: string | null;
-  /** Keypad input, with "." as the decimal separator in every locale. */
-  amountText: string;
+export interface SendOptions {
+  /** The asset from whose screen the flow started. */
+  initialAssetId: string | null;
   isMoveOut: boolean;
 }
 
-export const useSendDraftStore = create<SendDraft>(() => ({
-  addressText: '',
-  memo: null,
-  request: null,
-  recipient: null,
-  assetId: null,
-  amountText: '',
-  isMoveOut: false,
-}));
-
-export function resetSendDraft(initialValues: Partial<Pick<SendDraft, 'assetId' | 'isMoveOut'>> = {}): void {
-  useSendDraftStore.setState({ ...useSendDraftStore.getInitialState(), ...initialValues });
+interface SendDraft extends SendOptions {
+  addressText: string;
+  /** The latest valid address. The fields below belong to it, and are cleared when another replaces it. */
+  address: string | null;
+  /** null while the memo field is closed. */
+  memo: Memo | null;
+  /** A typed memo is trimmed. The memo of a payment request is sent byte for byte. */
+  isMemoTyped: boolean;
+  assetId: string | null;
+  /** Keypad input, with "." as the decimal separator in every locale. */
+  amountText: string;
+  recipient: Recipient | null;
 }
 
-/** Fills the draft from an address or a payment request. A move-out keeps its asset. */
+const EMPTY_PAYMENT = {
+  address: null,
+  memo: null,
+  isMemoTyped: false,
+  assetId: null,
+  amountText: '',
+  recipient: null,
+};
+
+export const useSendDraftStore = create<SendDraft>(() => ({
+  initialAssetId: null,
+  isMoveOut: false,
+  addressText: '',
+  ...EMPTY_PAYMENT,
+}));
+
+export function resetSendDraft(options?: SendOptions): void {
+  useSendDraftStore.setState({ ...useSendDraftStore.getInitialState(), ...options });
+}
+
+/** Clears what was entered for an earlier address, unless `addressText` is that address. */
+function clearObsoletePayment(addressText: string): void {
+  const { address } = useSendDraftStore.getState();
+  if (address !== null && address !== addressText) useSendDraftStore.setState(EMPTY_PAYMENT);
+}
+
+/** Fills the draft from an address or a payment request. */
 export function applyDestination({ address, assetId, amount, memo }: Destination): void {
-  const { request, isMoveOut, memo: currentMemo } = useSendDraftStore.getState();
-  // A typed memo is kept, but the memo of a request belongs to its address.
-  const isMemoObsolete = request?.memo === currentMemo && request.address !== address;
-  useSendDraftStore.setState({
-    addressText: address,
-    ...(isMemoObsolete && { memo: null, request: null }),
-    ...(memo && { memo, request: { address, memo } }),
-    ...(assetId && !isMoveOut && { assetId, amountText: amount ? toDecimal(amount) : '' }),
-  });
+  clearObsoletePayment(address);
+  useSendDraftStore.setState({ address, addressText: address });
+  if (!assetId && !memo) return;
+
+  // A request replaces every value of an earlier one, whose memo could credit another customer of an exchange.
+  useSendDraftStore.setState({ assetId, amountText: amount ? toDecimal(amount) : '' });
+  if (memo || !useSendDraftStore.getState().isMemoTyped) {
+    useSendDraftStore.setState({ memo, isMemoTyped: false });
+  }
+}
+
+export function applyTypedMemo(memo: Memo): void {
+  clearObsoletePayment(useSendDraftStore.getState().addressText);
+  useSendDraftStore.setState({ memo, isMemoTyped: true });
+}
+
+/** Returns the memo to send. An open but empty memo field gives null. */
+export function getDraftMemo(): Memo | null {
+  const { memo, isMemoTyped } = useSendDraftStore.getState();
+  const value = isMemoTyped ? memo?.value.trim() : memo?.value;
+  return memo && value ? { type: memo.type, value } : null;
 }

@@ -1,4 +1,5 @@
 import { shortenAddress } from '@tramo/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueryFallback } from '../../../src/components/connection/query-fallback';
@@ -11,7 +12,6 @@ import { CopyButton, IconButton, Screen } from '../../../src/components/ui';
 import { useWallet } from '../../../src/hooks/use-wallet';
 import { useWalletData } from '../../../src/hooks/use-wallet-data';
 import { useAgreementOverviewQuery } from '../../../src/hooks/use-agreement-queries';
-import { startScan } from '../../../src/send/start-send';
 import { queryClient } from '../../../src/services/api/query-client';
 
 export default function HomeRoute(): ReactNode {
@@ -28,7 +28,7 @@ export default function HomeRoute(): ReactNode {
       headerRight={
         <>
           <NotificationsButton />
-          <IconButton icon="scan-outline" label="Scan a QR code" onPress={startScan} />
+          <IconButton icon="scan-outline" label="Scan a QR code" onPress={() => router.navigate('/scan')} />
         </>
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}

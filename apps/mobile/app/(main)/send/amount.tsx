@@ -9,7 +9,8 @@ import { findHolding, listSendableHoldings } from '../../../src/utils/holdings';
 
 export default function AmountRoute(): ReactNode {
   const wallet = useWalletData().data;
-  const { recipient, assetId } = useSendDraftStore();
+  const recipient = useSendDraftStore((draft) => draft.recipient);
+  const assetId = useSendDraftStore((draft) => draft.assetId ?? draft.initialAssetId);
   if (!wallet || !recipient) return <Redirect href="/send" />;
 
   const holdings = listSendableHoldings(wallet);

@@ -1,4 +1,4 @@
-import { getAssetCode, toStroops } from '@tramo/domain';
+import { getAssetCode } from '@tramo/domain';
 import type { ActivityItem } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,6 +8,8 @@ import { describeActivity } from '../../activity/activity-text';
 import { getAgreementRoute } from '../../agreements/routes';
 import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/use-format';
+import { usePaidRecipients } from '../../hooks/use-paid-recipients';
+import { findSimilarAddress } from '../../send/paid-recipients';
 import { ReceiptButton } from '../agreements/receipt-button';
 import {
   Address,
@@ -16,34 +18,47 @@ import {
   IconCircle,
   KeyValueRow,
   ListRow,
+  Notice,
   RowGroup,
   StatusPill,
   TransactionHashRow,
 } from '../ui';
+import { ActivityFees } from './activity-fees';
+import { AddressNameRow } from './address-name-row';
 
 function AgreementLink({ id, title, milestoneIndex }: NonNullable<ActivityItem['agreement']>): ReactNode {
   return (
-    <RowGroup>
-      <ListRow
-        icon="shield-checkmark-outline"
-        tone="accent"
-        title={title}
-        subtitle={
-          milestoneIndex === null
-            ? 'Open the agreement'
-            : `Milestone ${milestoneIndex + 1} · open the agreement`
-        }
-        onPress={() => router.navigate(getAgreementRoute(id))}
-      />
-    </RowGroup>
+    <ListRow
+      icon="shield-checkmark-outline"
+      tone="accent"
+      title={title}
+      subtitle={
+        milestoneIndex === null
+          ? 'Open the agreement'
+          : `Milestone ${milestoneIndex + 1} · open the agreement`
+      }
+      onPress={() => router.navigate(getAgreementRoute(id))}
+    />
+  );
+}
+
+function SimilarSenderNotice({ address }: { address: string }): ReactNode {
+  const { addresses } = usePaidRecipients();
+  if (!findSimilarAddress(address, addresses)) return null;
+  return (
+    <Notice title="Don’t copy this address">
+      It only looks like one that you paid before. Scammers send small payments so that you pay them by
+      mistake.
+    </Notice>
   );
 }
 
 export function ActivityDetail({ item }: { item: ActivityItem }): ReactNode {
   const { formatAmount, formatDate, formatTime } = useFormat();
   const { icon, tone, counterpartyLabel, sign, amountColor } = describeActivity(item);
-  const { agreement, counterparty, memo, operatorFee, networkFee } = item;
+  const { agreement, counterparty, memo } = item;
   const code = getAssetCode(item.assetId);
+  const isPayment = item.type === 'payment';
   const isPending = item.status === 'pending';
 
   return (
@@ -56,32 +71,23 @@ export function ActivityDetail({ item }: { item: ActivityItem }): ReactNode {
           tone={isPending ? 'warning' : 'success'}
         />
       </View>
-      {agreement && <AgreementLink {...agreement} />}
+      {item.kind === 'received' && <SimilarSenderNotice address={counterparty} />}
       <RowGroup>
-        <KeyValueRow
-          label={
-            item.type === 'contract' ? `${counterpartyLabel} the agreement’s contract` : counterpartyLabel
-          }
-          trailing={<CopyButton value={counterparty} label="Copy address" />}
-        >
-          <Address address={counterparty} />
-        </KeyValueRow>
+        {agreement && <AgreementLink {...agreement} />}
+        {isPayment && <AddressNameRow address={counterparty} />}
+        {isPayment && (
+          <KeyValueRow
+            label={counterpartyLabel}
+            trailing={<CopyButton value={counterparty} label="Copy address" />}
+          >
+            <Address address={counterparty} />
+          </KeyValueRow>
+        )}
         {memo !== null && <KeyValueRow label="Memo" value={memo} />}
         <KeyValueRow label="Date" value={`${formatDate(item.at)} at ${formatTime(item.at)}`} />
       </RowGroup>
+      <ActivityFees item={item} />
       <RowGroup>
-        <KeyValueRow
-          label="Operator fee"
-          value={toStroops(operatorFee) > 0n ? formatAmount(operatorFee, code) : 'None'}
-        />
-        <KeyValueRow
-          label="Network fee"
-          value={
-            toStroops(networkFee) > 0n
-              ? `${isPending ? 'up to ' : ''}${formatAmount(networkFee, 'XLM')}`
-              : 'None'
-          }
-        />
         <TransactionHashRow label="Transaction hash" hash={item.txHash} />
       </RowGroup>
       {agreement && agreement.milestoneIndex !== null && (

@@ -11,7 +11,8 @@ import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFormat } from '../../hooks/use-format';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { useTheme } from '../../hooks/use-theme';
-import { truncateAmount } from '../../utils/truncate-amount';
+import { useAddressName } from '../../stores/address-names-store';
+import { truncateAmount } from '../../utils/amount-rounding';
 import { Divider, ListRow, SectionLabel } from '../ui';
 
 export function ActivityListItem({ row, now }: { row: ActivityRow; now: Date }): ReactNode {
@@ -20,7 +21,8 @@ export function ActivityListItem({ row, now }: { row: ActivityRow; now: Date }):
   const isCompact = useIsCompact();
   const maskAmount = useBalanceMask();
   const { item, day, isFirstOfDay, isLastOfDay } = row;
-  const { title, icon, tone, subject, sign, amountColor } = describeActivity(item);
+  const counterpartyName = useAddressName(item.counterparty);
+  const { title, icon, tone, subject, sign, amountColor } = describeActivity(item, counterpartyName);
 
   function openDetail(): void {
     cacheActivityItem(item);

@@ -56,7 +56,7 @@ export function AssetScreen({
         label={isSendOffered ? 'Send' : 'Move out'}
         icon="arrow-up"
         isDisabled={!isOnline}
-        onPress={() => startSend({ assetId, isMoveOut: !isSendOffered })}
+        onPress={() => startSend({ initialAssetId: assetId, isMoveOut: !isSendOffered })}
       />
     </ButtonRow>
   );

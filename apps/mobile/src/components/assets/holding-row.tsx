@@ -6,7 +6,7 @@ import { useBalanceMask } from '../../hooks/use-balance-mask';
 import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useFormat } from '../../hooks/use-format';
 import type { Holding } from '../../utils/holdings';
-import { truncateAmount } from '../../utils/truncate-amount';
+import { truncateAmount } from '../../utils/amount-rounding';
 import { AssetIcon, ListRow } from '../ui';
 
 export function HoldingRow({ holding }: { holding: Holding }): ReactNode {

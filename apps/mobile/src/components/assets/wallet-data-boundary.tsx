@@ -12,7 +12,7 @@ export function WalletDataBoundary({ children }: { children: (wallet: WalletData
   if (query.data) return children(query.data);
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <QueryFallback query={query} skeleton={<SkeletonRows />} />
     </Screen>
   );

@@ -22,7 +22,7 @@ export function MoveOutSection({ wallet }: { wallet: WalletData }): ReactNode {
             leading={<AssetIcon code={asset.code} />}
             title={`Move out ${maskAmount(formatAmount(available))} ${asset.code}`}
             subtitle="To any wallet, with no operator fee"
-            onPress={() => startSend({ assetId, isMoveOut: true })}
+            onPress={() => startSend({ initialAssetId: assetId, isMoveOut: true })}
           />
         ))}
       </RowGroup>

@@ -9,7 +9,7 @@ import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useFormat } from '../../hooks/use-format';
 import { useSettingsStore } from '../../stores/settings-store';
 import type { Holding } from '../../utils/holdings';
-import { truncateAmount } from '../../utils/truncate-amount';
+import { truncateAmount } from '../../utils/amount-rounding';
 import { Amount, Icon, Text, Touchable } from '../ui';
 
 interface BalanceSummaryProps {

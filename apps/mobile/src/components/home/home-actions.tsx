@@ -29,5 +29,5 @@ export function HomeActions({ availability }: { availability: MarketAvailability
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, paddingVertical: SPACING.xs },
 });

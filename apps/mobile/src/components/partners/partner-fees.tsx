@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/use-format';
+import { describeMaxAmount } from '../../send/send-checks';
 import { FeeRows } from '../signing/fee-rows';
 import { FadeIn, KeyValueRow, Notice, RowGroup } from '../ui';
 import { describePartnerFee } from './partner-text';
@@ -22,6 +23,7 @@ export function PartnerFees({ amount, terms, sendQuote }: PartnerFeesProps): Rea
   const code = getAssetCode(assetId);
   const partnerFee = calculatePartnerFee(amount, terms);
   const networkFee = toStroops(sendQuote.networkFee);
+  const maxAmount = toStroops(sendQuote.maxAmount);
   const quote = buildFeeQuote({ assetId, amount, feeRate: sendQuote.operatorFeePct, networkFee });
 
   return (
@@ -35,9 +37,9 @@ export function PartnerFees({ amount, terms, sendQuote }: PartnerFeesProps): Rea
         <KeyValueRow label="Left after their fee" value={format.formatAmount(amount - partnerFee, code)} />
       </RowGroup>
       <FeeRows assetId={assetId} quote={quote} isPayment />
-      {amount > toStroops(sendQuote.maxAmount) && (
+      {amount > maxAmount && (
         <Notice title="This is more than you can send now">
-          After fees you can send {format.formatAmount(sendQuote.maxAmount, code)}.
+          {describeMaxAmount(maxAmount, code, format)}
         </Notice>
       )}
     </FadeIn>

@@ -50,6 +50,7 @@ export function ReceiveScreen({ address, wallet }: ReceiveScreenProps): ReactNod
         </ButtonRow>
       }
     >
+      {wallet && <ActivationNotice account={wallet.account} />}
       <QrCard
         value={qrText}
         label={`QR code of your ${request ? 'request' : 'address'}`}
@@ -69,7 +70,6 @@ export function ReceiveScreen({ address, wallet }: ReceiveScreenProps): ReactNod
           <Chip icon="add" label="Request an amount" onPress={() => setOpenSheet('request')} />
         )}
       </ChipRow>
-      {wallet && <ActivationNotice account={wallet.account} />}
       {wallet && <ReceivableAssets wallet={wallet} />}
       <RequestSheet
         assets={assets}

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCameraPermission } from '../../hooks/use-camera-permission';
 import { getServices } from '../../services/registry';
+import { useLockStore } from '../../stores/lock-store';
 import type { WalletData } from '../../utils/holdings';
 import { Button, EmptyState, goBack, Screen, Text } from '../ui';
 import { Viewfinder } from './viewfinder';
@@ -16,6 +17,9 @@ function openSystemSettings(): void {
 export function ScanScreen({ wallet }: { wallet: WalletData }): ReactNode {
   const permission = useCameraPermission();
   const isDenied = permission !== null && permission !== 'granted';
+  // This screen stays mounted beneath another one and beneath the lock, where the camera must be off.
+  const isFocused = useIsFocused();
+  const isLocked = useLockStore((state) => state.isLocked);
 
   const footer = (
     <>
@@ -43,7 +47,7 @@ export function ScanScreen({ wallet }: { wallet: WalletData }): ReactNode {
         />
       ) : (
         <>
-          <Viewfinder wallet={wallet} isActive={permission === 'granted'} />
+          <Viewfinder wallet={wallet} isActive={permission === 'granted' && isFocused && !isLocked} />
           <Text variant="caption" color="secondary" align="center">
             An address, a payment request or an agreement
           </Text>

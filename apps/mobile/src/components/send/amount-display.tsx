@@ -5,10 +5,11 @@ import { TYPOGRAPHY } from '../../constants/theme';
 import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useFormat } from '../../hooks/use-format';
-import type { Holding } from '../../utils/holdings';
-import { Amount, Shake, Text } from '../ui';
 import { formatKeypadText, parseKeypadText } from '../../send/keypad-input';
 import type { SendProblem } from '../../send/send-checks';
+import { truncateAmount } from '../../utils/amount-rounding';
+import type { Holding } from '../../utils/holdings';
+import { Amount, Shake, Text } from '../ui';
 
 interface AmountDisplayProps {
   amountText: string;
@@ -45,7 +46,9 @@ export function AmountDisplay({
           {problem ? problem.title : fiatText && `≈ ${fiatText}`}
         </Text>
         <Text variant="caption" color={problem ? 'danger' : 'secondary'} align="center">
-          {problem ? problem.message : `${format.formatAmount(available, asset.code)} available`}
+          {problem
+            ? problem.message
+            : `${format.formatAmount(truncateAmount(available), asset.code)} available`}
         </Text>
       </View>
     </View>

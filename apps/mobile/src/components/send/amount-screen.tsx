@@ -6,15 +6,16 @@ import { useSendQuoteQuery } from '../../hooks/use-send-quote-query';
 import { useStartSigning } from '../../hooks/use-start-signing';
 import { useFormat } from '../../hooks/use-format';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
+import { appendKey, parseKeypadText } from '../../send/keypad-input';
+import { findAmountProblem, findAssetProblem, type SendProblem } from '../../send/send-checks';
 import { getErrorMessage } from '../../services/api/api-error';
+import { useAddressName } from '../../stores/address-names-store';
 import { useSendDraftStore, type Recipient } from '../../stores/send-draft-store';
 import type { Holding } from '../../utils/holdings';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { Button, Chip, ChipRow, Keypad, Notice, Screen } from '../ui';
 import { AmountDisplay } from './amount-display';
 import { AssetPicker } from './asset-picker';
-import { appendKey, parseKeypadText } from '../../send/keypad-input';
-import { findAmountProblem, findAssetProblem, type SendProblem } from '../../send/send-checks';
 
 interface AmountScreenProps {
   recipient: Recipient;
@@ -27,6 +28,7 @@ export function AmountScreen({ recipient, holding, holdings }: AmountScreenProps
   const format = useFormat();
   const startSigning = useStartSigning();
   const offlineReason = useOfflineReason();
+  const recipientName = useAddressName(recipient.address);
   const [rejectionCount, setRejectionCount] = useState(0);
   const { amountText: typedText, isMoveOut } = useSendDraftStore();
   const { id: assetId, code } = holding.asset;
@@ -47,6 +49,11 @@ export function AmountScreen({ recipient, holding, holdings }: AmountScreenProps
     else useSendDraftStore.setState({ amountText: nextText, assetId });
   }
 
+  // The same number is a different sum of money in another asset.
+  function changeAsset(nextAssetId: string): void {
+    if (nextAssetId !== assetId) useSendDraftStore.setState({ assetId: nextAssetId, amountText: '' });
+  }
+
   function reviewPayment(): void {
     if (problem || amount === 0n) return setRejectionCount(rejectionCount + 1);
     const { address: destination, memo } = recipient;
@@ -55,7 +62,7 @@ export function AmountScreen({ recipient, holding, holdings }: AmountScreenProps
 
   return (
     <Screen
-      headerCenter={`To ${shortenAddress(recipient.address)}`}
+      headerCenter={`To ${recipientName ?? shortenAddress(recipient.address)}`}
       footer={
         <Button
           label={amount > 0n ? `${verb} ${format.formatAmount(amount, code)}` : verb}
@@ -80,11 +87,7 @@ export function AmountScreen({ recipient, holding, holdings }: AmountScreenProps
         <>
           <ChipRow style={styles.chips}>
             {holdings.length > 1 && (
-              <AssetPicker
-                holdings={holdings}
-                selected={holding}
-                onSelect={(id) => useSendDraftStore.setState({ assetId: id })}
-              />
+              <AssetPicker holdings={holdings} selected={holding} onSelect={changeAsset} />
             )}
             <Chip label="Max" isDisabled={!quote} onPress={() => changeAmount(quote?.maxAmount ?? null)} />
           </ChipRow>

@@ -1,12 +1,11 @@
 import { getAssetCode } from '@tramo/domain';
-import { getStringAsync } from 'expo-clipboard';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
-import { useRecipientForm } from '../../hooks/use-recipient-form';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
+import { usePaidRecipients } from '../../hooks/use-paid-recipients';
+import { useRecipientForm } from '../../hooks/use-recipient-form';
 import { applyDestination, useSendDraftStore } from '../../stores/send-draft-store';
 import type { WalletData } from '../../utils/holdings';
 import { ConnectionBanner } from '../connection/connection-banner';
@@ -16,17 +15,18 @@ import { RecentRecipients } from './recent-recipients';
 import { SimilarAddressSheet } from './similar-address-sheet';
 
 export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
-  const { addressText, memo, assetId, isMoveOut } = useSendDraftStore();
-  const form = useRecipientForm(wallet);
+  const { addressText, memo, initialAssetId, isMoveOut } = useSendDraftStore();
+  const { addresses, recentRecipients } = usePaidRecipients();
+  const form = useRecipientForm(wallet, addresses);
   const offlineReason = useOfflineReason();
-
-  async function pasteAddress(): Promise<void> {
-    form.changeAddress(await getStringAsync(), { isComplete: true });
-  }
 
   return (
     <Screen
-      title={isMoveOut && assetId ? `Where should your ${getAssetCode(assetId)} go?` : 'Who are you paying?'}
+      title={
+        isMoveOut && initialAssetId
+          ? `Where should your ${getAssetCode(initialAssetId)} go?`
+          : 'Who are you paying?'
+      }
       headerCenter={isMoveOut ? 'Move out' : 'Send'}
       footer={
         <Button
@@ -41,10 +41,10 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
       <View>
         <TextField
           label="Recipient’s address"
-          placeholder="Starts with G or M"
+          placeholder="Paste or scan it. They find it under Receive in their wallet."
           value={addressText}
           error={form.errors.address}
-          onChangeText={(text) => form.changeAddress(text)}
+          onChangeText={form.changeAddress}
           onSubmitEditing={() => form.submitForm()}
           multiline
           submitBehavior="blurAndSubmit"
@@ -56,8 +56,8 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
           style={styles.address}
         />
         <ChipRow>
-          <Chip icon="clipboard-outline" label="Paste" onPress={pasteAddress} />
-          <Chip icon="scan-outline" label="Scan" onPress={() => router.navigate('/scan')} />
+          <Chip icon="clipboard-outline" label="Paste" onPress={form.pasteAddress} />
+          <Chip icon="scan-outline" label="Scan" onPress={form.openScanner} />
           {!memo && (
             <Chip
               icon="add"
@@ -71,6 +71,7 @@ export function RecipientScreen({ wallet }: { wallet: WalletData }): ReactNode {
       {memo && <MemoField memo={memo} error={form.errors.memo} onChange={form.changeMemo} />}
       {addressText === '' && (
         <RecentRecipients
+          recipients={recentRecipients}
           onSelect={(recent) => applyDestination({ ...recent, assetId: null, amount: null })}
         />
       )}

@@ -1,4 +1,4 @@
-import { BASE_RESERVE, getAssetCode, getAssetIssuer, shortenAddress } from '@tramo/domain';
+import { BASE_RESERVE, getAssetCode, getAssetIssuer } from '@tramo/domain';
 import type { Party, SendIntent } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
 
@@ -12,14 +12,9 @@ import type {
   StatementRequest,
 } from '../../services/signing/signing-request';
 import { getStatementText } from '../../services/signing/transaction-action';
+import { useAddressName } from '../../stores/address-names-store';
 import { formatCount } from '../../utils/text';
 import { Address, KeyValueRow, RowGroup, Text } from '../ui';
-
-function AssetRow({ assetId }: { assetId: string }): ReactNode {
-  const code = getAssetCode(assetId);
-  const issuer = getAssetIssuer(assetId);
-  return <KeyValueRow label="Asset" value={issuer ? `${code} by ${shortenAddress(issuer)}` : code} />;
-}
 
 function PartyRow({ label, party }: { label: string; party: Party }): ReactNode {
   return (
@@ -32,14 +27,14 @@ function PartyRow({ label, party }: { label: string; party: Party }): ReactNode 
   );
 }
 
-function SendDetails({ destination, assetId, memo }: SendIntent): ReactNode {
+function SendDetails({ destination, memo }: SendIntent): ReactNode {
+  const name = useAddressName(destination);
   return (
     <RowGroup>
-      <KeyValueRow label="To">
+      <KeyValueRow label={name ? `To ${name}` : 'To'}>
         <Address address={destination} />
       </KeyValueRow>
       {memo && <KeyValueRow label={memo.type === 'id' ? 'Memo ID' : 'Memo'} value={memo.value} />}
-      <AssetRow assetId={assetId} />
     </RowGroup>
   );
 }
@@ -54,10 +49,9 @@ function AssetDetails({ type, assetId }: AssetRequest): ReactNode {
           <Address address={issuer} />
         </KeyValueRow>
       )}
-      <KeyValueRow
-        label="Network reserve"
-        value={type === 'activate' ? 'Paid by Tramo' : formatAmount(BASE_RESERVE, 'XLM')}
-      />
+      {type === 'addAsset' && (
+        <KeyValueRow label="Reserved in your wallet" value={formatAmount(BASE_RESERVE, 'XLM')} />
+      )}
     </RowGroup>
   );
 }
@@ -79,7 +73,6 @@ function FundDetails({ agreement }: FundRequest): ReactNode {
         label="Review"
         value={`${formatCount(reviewDays, 'day')}, ${autoRelease ? 'then automatic' : 'you approve'}`}
       />
-      <AssetRow assetId={assetId} />
     </RowGroup>
   );
 }

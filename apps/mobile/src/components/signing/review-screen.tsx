@@ -1,29 +1,30 @@
+import { getAssetCode, getAssetIssuer, shortenAddress } from '@tramo/domain';
 import type { ReactNode } from 'react';
 
 import { useReview } from '../../hooks/use-review';
 import { useFormat } from '../../hooks/use-format';
 import { getRequestAssetId, type SigningRequest } from '../../services/signing/signing-request';
+import { useSubmissionStore } from '../../stores/submission-store';
 import { ConnectionBanner } from '../connection/connection-banner';
-import { Button, FadeIn, Notice, Screen, SlideToConfirm, Text } from '../ui';
+import { FadeIn, Notice, Screen, SlideToConfirm, Text } from '../ui';
 import { FeeRows, TotalCaption } from './fee-rows';
 import { FeeRowsSkeleton } from './fee-rows-skeleton';
 import { ReviewDetails } from './review-details';
 import { ReviewHeading } from './review-heading';
-import { ReviewErrorNotice, ReviewPhaseNotice } from './review-notices';
+import { PreviousSubmissionNotice, ReviewError, ReviewPhaseNotice } from './review-notices';
 import { describeRequest } from './signing-text';
 
 export function ReviewScreen({ request }: { request: SigningRequest }): ReactNode {
   const { unlockReason, footnote } = describeRequest(request, useFormat());
   const { verified, error, phase, disabledReason, refreshQuote, confirmRequest } = useReview(request);
 
+  const isSigned = useSubmissionStore(({ submission }) => submission?.hash === verified?.transaction.hash);
   const assetId = getRequestAssetId(request);
+  const issuer = getAssetIssuer(assetId);
   const isPayment = request.type === 'send' || request.type === 'fund';
 
   const footer = error ? (
-    <>
-      <ReviewErrorNotice error={error} />
-      <Button label="Try again" variant="secondary" onPress={refreshQuote} />
-    </>
+    <ReviewError error={error} onRetry={refreshQuote} />
   ) : (
     <>
       <ReviewPhaseNotice phase={phase} />
@@ -41,6 +42,7 @@ export function ReviewScreen({ request }: { request: SigningRequest }): ReactNod
   return (
     <Screen headerCenter="Review & sign" footer={footer}>
       <ConnectionBanner />
+      {!isSigned && <PreviousSubmissionNotice request={request} />}
       <ReviewHeading request={request} />
       <ReviewDetails request={request} />
       {verified && (
@@ -56,6 +58,7 @@ export function ReviewScreen({ request }: { request: SigningRequest }): ReactNod
       )}
       <Text variant="caption" color="secondary" align="center">
         {footnote}
+        {isPayment && issuer && `\n${getAssetCode(assetId)} is issued by ${shortenAddress(issuer)}.`}
       </Text>
     </Screen>
   );

@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { MOTION, SIZES, SPACING, TONES } from '../../constants/theme';
+import { useCountdown } from '../../hooks/use-countdown';
 import { useFormat } from '../../hooks/use-format';
 import { isInFlight, isOutcomeUnknown, type Submission } from '../../stores/submission-store';
 import { Circle, Icon, ProgressRing, Text } from '../ui';
 import { describeRequest, getSubmissionTitle } from './signing-text';
 
 const PENDING_MESSAGE = 'This usually takes a few seconds.\nYou can leave; we’ll keep checking.';
+const DELAYED_MESSAGE =
+  'Still on its way. There’s no need to repeat it.\nYou can leave; we’ll keep checking.';
+const USUAL_CONFIRMATION_MS = 15_000;
 /** A longer title holds an amount that would break across lines at the full size. */
 const MAX_LARGE_TITLE_LENGTH = 28;
 const MARKERS = {
@@ -36,6 +40,8 @@ export function StatusHeading({ submission }: { submission: Submission }): React
   const { icon, successMessage } = describeRequest(submission.request, format);
   const title = getSubmissionTitle(submission, format);
   const isPending = isInFlight(submission);
+  const [delayedAt] = useState(() => Date.now() + USUAL_CONFIRMATION_MS);
+  const pendingMessage = useCountdown(delayedAt) > 0 ? PENDING_MESSAGE : DELAYED_MESSAGE;
 
   return (
     <View style={styles.heading}>
@@ -46,7 +52,7 @@ export function StatusHeading({ submission }: { submission: Submission }): React
         {title}
       </Text>
       <Text color="secondary" align="center">
-        {isPending ? PENDING_MESSAGE : (submission.failure?.message ?? successMessage)}
+        {isPending ? pendingMessage : (submission.failure?.message ?? successMessage)}
       </Text>
     </View>
   );
