@@ -1,26 +1,12 @@
 import { getDecimalSeparator } from './amount-format.ts';
 import { AMOUNT_DECIMALS, MAX_AMOUNT } from './amount.ts';
+import { normalizeDigits } from './digits.ts';
 import { InputError } from './input-error.ts';
 
 const MAX_INPUT_LENGTH = 64;
-/** Arabic-Indic and Persian digits. Each block has its zero at a multiple of 16. */
-const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
-/** Devanagari and Bengali digits. Each block has its zero 6 above a multiple of 16. */
-const INDIC_DIGIT = /[\u0966-\u096f\u09e6-\u09ef]/g;
-const FULLWIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 /** Groups of three, or Indian groups of two before the last, with one kind of separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’\u066c])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
-
-function normalizeDigits(text: string): string {
-  return text
-    .replace(FULLWIDTH_CHARACTER, (character) => character.normalize('NFKC'))
-    .replace(/\s/g, ' ')
-    .replace(/\p{Cf}/gu, '')
-    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(INDIC_DIGIT, (digit) => String((digit.charCodeAt(0) % 16) - 6))
-    .trim();
-}
 
 /** Returns the index of the decimal separator, or `text.length` for an integer. */
 function findDecimalIndex(text: string, locale: string): number {

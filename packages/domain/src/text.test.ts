@@ -11,6 +11,10 @@ describe('normalizeText', () => {
     expect(normalizeText('Logo\r\nPalette', TEXT_RULES.deliverables)).toBe('Logo\nPalette');
   });
 
+  it.each(['\v', '\f', '\u0085', '\u2028'])('keeps the line break %j of a word processor', (lineBreak) => {
+    expect(normalizeText(`Logo${lineBreak}Palette`, TEXT_RULES.deliverables)).toBe('Logo\nPalette');
+  });
+
   it('removes NUL, lone surrogates and bidirectional overrides', () => {
     expect(normalizeText('a\0b\ud800c\u202ed', TEXT_RULES.deliverables)).toBe('abcd');
   });
@@ -42,7 +46,7 @@ describe('findTextError', () => {
     );
   });
 
-  it('treats whitespace as empty', () => {
-    expect(findTextError(' \n ', TEXT_RULES.agreementTitle)).toBe('Give the agreement a title.');
+  it.each([' \n ', '\u200b', '\u3164 \u200d'])('treats the invisible text %j as empty', (text) => {
+    expect(findTextError(text, TEXT_RULES.agreementTitle)).toBe('Give the agreement a title.');
   });
 });

@@ -1,5 +1,5 @@
 export interface TextRule {
-  /** In Unicode code points, which is how PostgreSQL measures varchar. */
+  /** In Unicode code points. */
   maxLength: number;
   isMultiline: boolean;
   /** The error for empty text; null when the text is optional. */
@@ -21,12 +21,15 @@ export const TEXT_RULES = {
   displayName: { maxLength: 40, isMultiline: false, requiredMessage: null },
 } as const satisfies Record<string, TextRule>;
 
+/** Word processors paste a soft line break as a vertical tab or a Unicode separator. */
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const INVISIBLE_TEXT = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 /** Control characters other than tab and line feed, lone surrogates, and bidirectional overrides. */
 const UNSAFE_CHARACTER = /(?![\t\n])[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 
 /** Returns the form of `text` that is stored and hashed. Idempotent. */
-export function normalizeText(text: string, rule: TextRule): string {
-  const safeText = text.replace(/\r\n?/g, '\n').replace(UNSAFE_CHARACTER, '').normalize('NFC');
+export function normalizeText(text: string, rule: Pick<TextRule, 'isMultiline'>): string {
+  const safeText = text.replace(LINE_BREAK, '\n').replace(UNSAFE_CHARACTER, '').normalize('NFC');
   return (rule.isMultiline ? safeText : safeText.replace(/\s+/g, ' ')).trim();
 }
 
@@ -36,7 +39,8 @@ export function countCharacters(text: string): number {
 
 /** Returns the user-facing error for `text`, or null when it satisfies `rule`. */
 export function findTextError(text: string, rule: TextRule): string | null {
-  const length = countCharacters(normalizeText(text, rule));
-  if (length === 0) return rule.requiredMessage;
+  const normalizedText = normalizeText(text, rule);
+  if (rule.requiredMessage !== null && INVISIBLE_TEXT.test(normalizedText)) return rule.requiredMessage;
+  const length = countCharacters(normalizedText);
   return length > rule.maxLength ? `Use at most ${rule.maxLength} characters. This has ${length}.` : null;
 }

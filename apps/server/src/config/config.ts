@@ -54,7 +54,7 @@ export const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
-  ADMIN_EMAILS: createListSchema(emailSchema),
+  ADMIN_EMAILS: createListSchema(z.string().includes('@', 'must list email addresses').pipe(emailSchema)),
   AUTH_SECRET: z.string(),
   OPERATOR_API_TOKEN: z.string(),
 

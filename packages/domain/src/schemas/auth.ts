@@ -1,18 +1,39 @@
 import { z } from 'zod';
+import { normalizeDigits } from '../digits.ts';
 import { countrySchema, hashSchema, publicKeySchema } from './common.ts';
 import { profileSchema } from './profile.ts';
 
+/** An RFC 5322 dot-atom, at an ASCII domain name of two or more labels. */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[a-z0-9][a-z0-9-]*\.)+[a-z][a-z0-9-]+$/;
+const UNICODE_DOMAIN = /(?<=@)[\p{L}\p{M}\p{N}.-]+$/u;
+
+/** Undoes what keyboards and pasting add: fullwidth forms, invisible characters and curly apostrophes. */
+function normalizeEmail(email: string): string {
+  return email
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/’/g, "'")
+    .trim()
+    .toLowerCase();
+}
+
+/** Punycode also keeps a look-alike domain from passing for another in a party's verified email. */
+function encodeDomain(domain: string): string {
+  return URL.canParse(`https://${domain}`) ? new URL(`https://${domain}`).hostname : domain;
+}
+
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeEmail)
   .max(254, { error: 'This email address is too long.', abort: true })
-  .regex(z.regexes.email, 'Enter an email address, like name@example.com.');
+  .overwrite((email) => email.replace(UNICODE_DOMAIN, encodeDomain))
+  .regex(EMAIL_PATTERN, 'Enter an email address, like name@example.com.');
 
 /** Accepts a code that was pasted with spaces or a dash, such as "123 456". */
 export const oneTimeCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeDigits(code).replace(/[ -]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6 digits from the email.');
 
 export const codeRequestSchema = z.object({ email: emailSchema });

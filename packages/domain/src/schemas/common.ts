@@ -15,7 +15,10 @@ export const positiveAmountSchema = amountSchema.refine(
 export const feeRateSchema = z.string().regex(FEE_RATE_PATTERN, 'Enter a rate between 0 and 1, like 0.01.');
 
 export const idSchema = z.uuid().toLowerCase();
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Send a date and time with its time zone, like 2030-03-01T23:59:59+06:00.',
+});
 /** A SHA-256 value or another 32 bytes, in hexadecimal. */
 export const hashSchema = z
   .string()
