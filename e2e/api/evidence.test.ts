@@ -3,6 +3,7 @@ import {
   type ApiUser,
   createAcceptedAgreement,
   createFundedAgreement,
+  createPdfOfSize,
   createSampleImage,
   createSamplePdf,
   getMilestone,
@@ -39,10 +40,6 @@ function createFile(content: Buffer | string, name = 'photo.jpg') {
   return new File([new Uint8Array(Buffer.from(content))], name, { type: 'image/jpeg' });
 }
 
-function createPdfOfSize(sizeBytes: number) {
-  return createFile(Buffer.alloc(sizeBytes, '%PDF-1.7\n'), 'large.pdf');
-}
-
 function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
@@ -57,14 +54,39 @@ describe('uploading', () => {
   it.each([
     ['HTML', '<html><script>alert(1)</script></html>'],
     ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'],
-    ['HEIC', '\0\0\0\x18ftypheic\0\0\0\0mif1heic'],
     ['a truncated archive', 'PK\x03\x04'],
-    ['an empty file', ''],
   ])('refuses %s named .jpg', async (_description, content) => {
     expect((await postFile(createFile(content))).data).toMatchObject({
       statusCode: 422,
       code: 'unsupported_file',
     });
+  });
+
+  it.each([
+    ['HEIC', '\0\0\0\x18ftypheic\0\0\0\0mif1heic'],
+    ['empty', ''],
+  ])('says that a file named .jpg is %s', async (cause, content) => {
+    expect((await postFile(createFile(content))).data).toMatchObject({
+      statusCode: 422,
+      message: expect.stringContaining(cause),
+    });
+  });
+
+  it('refuses a truncated PDF', async () => {
+    const pdf = await createSamplePdf();
+
+    expect((await postFile(new File([pdf.slice(0, pdf.size / 2)], pdf.name))).data.code).toBe('damaged_pdf');
+  });
+
+  it('scales a rotated 50-megapixel camera photo down to 4,000 pixels', async () => {
+    const photo = await createImage(8160, 6120)
+      .withMetadata({ orientation: 6 })
+      .jpeg({ optimizeCoding: false })
+      .toBuffer();
+
+    const { data } = await downloadFile(funded.provider, await readBody(postFile(createFile(photo))));
+
+    expect(await sharp(data).metadata()).toMatchObject({ width: 3000, height: 4000 });
   });
 
   it('refuses a truncated image', async () => {
@@ -148,6 +170,29 @@ describe('downloading', () => {
       'x-content-type-options': 'nosniff',
       'cache-control': 'no-store',
     });
+  });
+
+  it('uses the error shape for a failure before the first byte', async ({ onTestFinished }) => {
+    const { fileUrl } = await readBody(postFile(await createSamplePdf()));
+    await stack.database.query('ALTER TABLE evidence_chunks RENAME TO missing_chunks');
+    onTestFinished(async () => {
+      await stack.database.query('ALTER TABLE missing_chunks RENAME TO evidence_chunks');
+    });
+
+    const { data } = await funded.provider.http.get(fileUrl);
+
+    expect(data).toMatchObject({ statusCode: 500, code: 'internal_error' });
+  });
+
+  it('fails a download whose last chunks are missing', async () => {
+    const evidence = await readBody(postFile(createPdfOfSize(600_000)));
+    await stack.database.query('DELETE FROM evidence_chunks WHERE evidence_id = $1 AND index > 0', [
+      evidence.id,
+    ]);
+
+    await expect(downloadFile(funded.provider, evidence)).rejects.toThrow();
+
+    await expect.poll(() => stack.server.outputLines.join('\n')).toContain('has 262144 of 600000 bytes');
   });
 
   it('hides a staged file from the other party', async () => {

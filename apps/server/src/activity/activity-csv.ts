@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { getAssetCode, getAssetIssuer } from '@tramo/domain';
 import type { ActivityItem } from '@tramo/domain/schemas';
 import { stringify } from 'csv-stringify/sync';
@@ -33,18 +32,14 @@ const COLUMNS: Record<string, (item: ActivityItem) => string | number | null | u
 // the spreadsheet's separator is a semicolon or a tab.
 const CSV_OPTIONS = { escape_formulas: true, quoted_string: true, record_delimiter: 'windows' } as const;
 
-/** Requests the next page only when the reader has consumed the previous one. */
-export function createCsvStream(pages: AsyncIterable<ActivityItem[]>): Readable {
-  return Readable.from(generateCsvChunks(pages), { objectMode: false });
-}
-
-async function* generateCsvChunks(pages: AsyncIterable<ActivityItem[]>): AsyncGenerator<string> {
-  // Excel reads the file as UTF-8 only if it starts with a byte order mark.
-  yield stringify([Object.keys(COLUMNS)], { ...CSV_OPTIONS, bom: true });
+/** Yields one chunk per page. The header waits for the first page, so that a failed query can still be a 500. */
+export async function* generateCsvChunks(pages: AsyncIterable<ActivityItem[]>): AsyncGenerator<string> {
+  const columns = Object.keys(COLUMNS);
+  let isFirstPage = true;
   for await (const items of pages) {
-    yield stringify(
-      items.map((item) => Object.values(COLUMNS).map((getCell) => getCell(item))),
-      CSV_OPTIONS,
-    );
+    const records = items.map((item) => Object.values(COLUMNS).map((getCell) => getCell(item)));
+    // Excel reads the file as UTF-8 only if it starts with a byte order mark.
+    yield stringify(records, { ...CSV_OPTIONS, columns, header: isFirstPage, bom: isFirstPage });
+    isFirstPage = false;
   }
 }

@@ -1,4 +1,4 @@
-import { Controller, Get, Param, Query, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Param, Query, type StreamableFile } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
 import {
   type ActivityItem,
@@ -8,8 +8,8 @@ import {
   type ActivityQuery,
   activityQuerySchema,
 } from '@tramo/domain/schemas';
-import type { Response } from 'express';
 import { Access, type Caller, CurrentCaller } from '../auth/access.decorator.ts';
+import { createDownload } from '../common/download.ts';
 import { Endpoint } from '../common/endpoint.decorator.ts';
 import { activityIdSchema, ActivityService } from './activity.service.ts';
 
@@ -31,12 +31,8 @@ export class ActivityController {
   @ApiOperation({ summary: 'Download the caller’s confirmed payments as CSV' })
   @ApiProduces('text/csv')
   exportCsv(@CurrentCaller() caller: Caller): StreamableFile {
-    const file = new StreamableFile(this.activity.exportCsv(caller), {
-      type: 'text/csv; charset=utf-8',
-      disposition: 'attachment; filename="tramo-activity.csv"',
-    });
-    // Nest's own handler ends the response normally, which would pass off a truncated file as complete.
-    return file.setErrorHandler((_error, response) => (response as Response).destroy());
+    const file = { fileName: 'tramo-activity.csv', mime: 'text/csv; charset=utf-8' };
+    return createDownload(file, this.activity.exportCsv(caller));
   }
 
   @Get(':id')

@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import type { ActivityItem, ActivityPage, ActivityQuery } from '@tramo/domain/schemas';
 import { z } from 'zod';
@@ -6,7 +5,7 @@ import type { Caller } from '../auth/access.decorator.ts';
 import { ApiException } from '../common/api.exception.ts';
 import { buildPage, decodeCursor } from '../common/cursor.ts';
 import { PreparedQueriesService } from '../database/prepared-queries.service.ts';
-import { createCsvStream } from './activity-csv.ts';
+import { generateCsvChunks } from './activity-csv.ts';
 import { toActivityItem } from './activity.mapper.ts';
 import {
   type ActivityRow,
@@ -54,8 +53,8 @@ export class ActivityService {
     return toActivityItem(row, caller);
   }
 
-  exportCsv(caller: Caller): Readable {
-    return createCsvStream(this.readConfirmedPages(caller));
+  exportCsv(caller: Caller): AsyncGenerator<string> {
+    return generateCsvChunks(this.readConfirmedPages(caller));
   }
 
   /** Holds no database connection between pages, so a slow download costs the pool nothing. */

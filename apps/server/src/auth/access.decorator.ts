@@ -39,11 +39,12 @@ export function getRequest(context: ExecutionContext): AuthenticatedRequest {
 }
 
 export function getBearerToken(request: Request): string | undefined {
-  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
 export function getPlatform(request: Request): Platform | undefined {
-  return PLATFORMS.find((platform) => platform === request.headers['x-tramo-platform']);
+  const header = request.get('X-Tramo-Platform')?.toLowerCase();
+  return PLATFORMS.find((platform) => platform === header);
 }
 
 export const RequestPlatform = createParamDecorator((_data, context) => getPlatform(getRequest(context)));

@@ -8,7 +8,10 @@ import { ApiException } from './api.exception.ts';
 
 type ErrorText = Pick<ErrorBody, 'code' | 'message'>;
 
-const BAD_REQUEST: ErrorText = { code: 'bad_request', message: 'The request could not be read.' };
+const BAD_REQUEST: ErrorText = {
+  code: 'bad_request',
+  message: 'The request’s JSON body or URL is malformed.',
+};
 const ERROR_TEXT_BY_STATUS: Record<number, ErrorText> = {
   404: { code: 'not_found', message: 'There is nothing at this address.' },
   413: { code: 'too_large', message: 'That is too large to send.' },
@@ -23,20 +26,23 @@ const ERROR_TEXT_BY_STATUS: Record<number, ErrorText> = {
 /** The shape of the errors that Express and its body parser raise for a malformed request. */
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499), expose: z.literal(true) });
 
-/** Gives every error the same response shape. Only an ApiException's own message reaches the client. */
+const logger = new Logger('Request');
+
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
-  private readonly logger = new Logger(ApiExceptionFilter.name);
-
   catch(exception: unknown, host: ArgumentsHost): void {
-    const body = toErrorBody(exception);
-    if (body.statusCode === 500) this.logger.error('Request failed', exception);
-
-    const response = host.switchToHttp().getResponse<Response>();
-    // A streamed response that fails midway must not look complete.
-    if (response.headersSent) response.destroy();
-    else response.status(body.statusCode).type('json').json(body);
+    sendError(exception, host.switchToHttp().getResponse());
   }
+}
+
+/** Gives every error the same response shape. Only an ApiException's own message reaches the client. */
+export function sendError(exception: unknown, response: Response): void {
+  const body = toErrorBody(exception);
+  if (body.statusCode === 500) logger.error('Request failed', exception);
+
+  // A streamed response that fails midway must not look complete.
+  if (response.headersSent) response.destroy();
+  else response.status(body.statusCode).type('json').json(body);
 }
 
 function toErrorBody(exception: unknown): ErrorBody {

@@ -1,4 +1,4 @@
-import { Param, StandardSchemaValidationPipe } from '@nestjs/common';
+import { type ArgumentMetadata, Param, StandardSchemaValidationPipe } from '@nestjs/common';
 import { z } from 'zod';
 import { ApiException } from './api.exception.ts';
 
@@ -10,20 +10,37 @@ export function createValidationError(fields: Record<string, string>): ApiExcept
   return new ApiException(422, 'validation_failed', message, fields);
 }
 
+/** A zod error map that adds the field's path to zod's default messages. A schema's own message wins. */
+export function describeIssue(issue: z.core.$ZodRawIssue): string {
+  const field = issue.path?.join('.') || 'Request';
+  return issue.input === undefined ? `${field} is required.` : `${field}: ${z.config().localeError?.(issue)}`;
+}
+
 /** Validates every parameter that declares a `schema`, and refuses with 422 and one message per field. */
-export function createValidationPipe(): StandardSchemaValidationPipe {
-  return new StandardSchemaValidationPipe({
-    exceptionFactory: (issues) => {
-      const fields: Record<string, string> = {};
-      for (const { path = [], message } of issues.slice(0, MAX_REPORTED_ISSUES)) {
-        fields[path.join('.')] ??= message;
-      }
-      return createValidationError(fields);
-    },
-  });
+export class RequestValidationPipe extends StandardSchemaValidationPipe {
+  constructor() {
+    super({
+      exceptionFactory: (issues) => {
+        const fields: Record<string, string> = {};
+        for (const { path = [], message } of issues.slice(0, MAX_REPORTED_ISSUES)) {
+          fields[path.join('.')] ??= message;
+        }
+        return createValidationError(fields);
+      },
+    });
+  }
+
+  override transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
+    // The JSON parser leaves the body undefined for every other content type.
+    if (metadata.type === 'body' && value === undefined) {
+      const message = 'Send a JSON body, with the header Content-Type: application/json.';
+      throw new ApiException(415, 'json_required', message);
+    }
+    return super.transform(value, metadata);
+  }
 }
 
 /** A path parameter that must be a UUID. */
-export function IdParam(name = 'id'): ParameterDecorator {
-  return Param(name, { schema: z.guid('This link is not valid.').toLowerCase() });
+export function IdParam(): ParameterDecorator {
+  return Param('id', { schema: z.guid('This link is not valid.').toLowerCase() });
 }

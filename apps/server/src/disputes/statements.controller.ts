@@ -1,4 +1,4 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Post, UseGuards } from '@nestjs/common';
 import {
   type Agreement,
   agreementSchema,
@@ -14,10 +14,12 @@ import {
 import { Access, type Caller, CurrentCaller } from '../auth/access.decorator.ts';
 import { Endpoint } from '../common/endpoint.decorator.ts';
 import { IdParam } from '../common/validation.ts';
+import { NoMultipartGuard } from './no-multipart.guard.ts';
 import { StatementsService } from './statements.service.ts';
 
 @Controller('milestones/:id')
 @Access('user')
+@UseGuards(NoMultipartGuard)
 export class StatementsController {
   constructor(private readonly statements: StatementsService) {}
 

@@ -11,8 +11,9 @@ it.each([
   ['a"\r\nSet-Cookie: b.png', 'a Set-Cookie b.png'],
   ['nul%00byte.png', 'nulbyte.png'],
   ['photo\u202egnp.exe', 'photognp.png'],
+  ['Screenshot at 10.15.32', 'Screenshot at 10.15.32.png'],
   ['...', 'evidence.png'],
-  [`${'🎨'.repeat(300)}.png`, `${'🎨'.repeat(100)}.png`],
+  [`${'🎨'.repeat(300)}.png`, `${'🎨'.repeat(50)}.png`],
 ])('builds a safe name from upload name %#', (uploadedName, expectedName) => {
   expect(buildFileName(uploadedName, 'png')).toBe(expectedName);
 });

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
-import { Injectable, StreamableFile } from '@nestjs/common';
-import { create as createContentDisposition } from 'content-disposition';
+import { Injectable, type StreamableFile } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { createDownload } from '../common/download.ts';
 import { EvidenceChunkEntity } from './evidence-chunk.entity.ts';
 import type { EvidenceEntity } from './evidence.entity.ts';
 
@@ -27,18 +26,23 @@ export class EvidenceStorageService {
     }
   }
 
-  /** Always an attachment, so that a browser never runs a PDF's scripts on the API's origin. */
-  createDownload(evidence: EvidenceEntity): StreamableFile {
-    return new StreamableFile(Readable.from(this.readChunks(evidence.id), { objectMode: false }), {
-      type: evidence.mime,
-      length: evidence.sizeBytes,
-      disposition: createContentDisposition(evidence.fileName),
-    });
+  downloadFile(evidence: EvidenceEntity): StreamableFile {
+    return createDownload(evidence, this.readWholeFile(evidence));
   }
 
   /** Returns the SHA-256 of the bytes as they are stored now, to compare with the recorded one. */
   hashStoredFile(evidenceId: string): Promise<string> {
     return hashChunks(this.readChunks(evidenceId));
+  }
+
+  /** Throws if the file is deleted midway. The client would otherwise wait for the rest of Content-Length. */
+  private async *readWholeFile({ id, sizeBytes }: EvidenceEntity): AsyncGenerator<Buffer> {
+    let byteCount = 0;
+    for await (const chunk of this.readChunks(id)) {
+      byteCount += chunk.length;
+      yield chunk;
+    }
+    if (byteCount < sizeBytes) throw new Error(`Evidence ${id} has ${byteCount} of ${sizeBytes} bytes`);
   }
 
   private async *readChunks(evidenceId: string): AsyncGenerator<Buffer> {

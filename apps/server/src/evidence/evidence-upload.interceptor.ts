@@ -1,9 +1,9 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import {
-  BadRequestException,
   type CallHandler,
   type ExecutionContext,
+  HttpException,
   Injectable,
   PayloadTooLargeException,
 } from '@nestjs/common';
@@ -11,6 +11,7 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { MAX_EVIDENCE_BYTES } from '@tramo/domain';
 import { finalize, type Observable } from 'rxjs';
 import { getRequest } from '../auth/access.decorator.ts';
+import { ApiException } from '../common/api.exception.ts';
 import { createFileTooLargeError } from './evidence-file.ts';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
@@ -33,9 +34,11 @@ export class EvidenceUploadInterceptor extends DiskFileInterceptor {
       const result = await super.intercept(context, next);
       return result.pipe(finalize(() => request.file && rm(request.file.path, { force: true })));
     } catch (error) {
+      if (error instanceof PayloadTooLargeException) throw createFileTooLargeError();
       // A phone that loses its connection mid-upload is not a server fault.
-      if (request.readableAborted) throw new BadRequestException();
-      throw error instanceof PayloadTooLargeException ? createFileTooLargeError() : error;
+      if (!(error instanceof HttpException) && !request.readableAborted) throw error;
+      const message = 'Send a complete multipart/form-data body with one part, named “file”.';
+      throw new ApiException(400, 'bad_request', message);
     }
   }
 }

@@ -4,6 +4,9 @@ import sharp from 'sharp';
 import { ApiException } from '../common/api.exception.ts';
 
 const MAX_MEGAPIXELS = 16;
+/** Cameras write baseline JPEG, which is scaled down while it is read and so is never in memory whole. */
+const MAX_BASELINE_JPEG_MEGAPIXELS = 65;
+const SCALED_SIDE_PIXELS = 4_000;
 const MAX_SIDE_PIXELS = 16_000;
 const QUALITY = 85;
 
@@ -21,14 +24,17 @@ function throwDamagedImageError(): never {
 export async function reencodeImage(path: string): Promise<void> {
   const image = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   // Reads only the header, so an oversized image is refused before it is decoded.
-  const { width, height } = await image.metadata().catch(throwDamagedImageError);
-  if (width * height > MAX_MEGAPIXELS * 1e6 || Math.max(width, height) > MAX_SIDE_PIXELS) {
+  const { width, height, format, isProgressive } = await image.metadata().catch(throwDamagedImageError);
+  const megapixels = (width * height) / 1e6;
+  const maxMegapixels = format === 'jpeg' && !isProgressive ? MAX_BASELINE_JPEG_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (megapixels > maxMegapixels || Math.max(width, height) > MAX_SIDE_PIXELS) {
     throw new ApiException(
       422,
       'image_too_large',
-      `An image can be at most ${MAX_MEGAPIXELS} megapixels, and ${MAX_SIDE_PIXELS} pixels on a side.`,
+      `This image can be at most ${maxMegapixels} megapixels, and ${MAX_SIDE_PIXELS} pixels on a side.`,
     );
   }
+  if (megapixels > MAX_MEGAPIXELS) image.resize(SCALED_SIDE_PIXELS, SCALED_SIDE_PIXELS, { fit: 'inside' });
 
   // `force: false` keeps the input's format. Optimized Huffman tables would need the whole image in memory.
   image

@@ -21,7 +21,8 @@ export class ShareController {
     @Res({ passthrough: true }) response: Response,
   ): string {
     try {
-      return renderSharePage(parseShareCode(shareCode), this.config);
+      // Parsed as a link, which may end with the punctuation of the sentence around it.
+      return renderSharePage(parseShareCode(`/a/${shareCode}`), this.config);
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       response.status(HttpStatus.NOT_FOUND);

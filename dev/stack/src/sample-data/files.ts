@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { drawObject, PDFDocument, PDFHexString, scale } from 'pdf-lib';
 import sharp from 'sharp';
 
@@ -21,6 +22,12 @@ export async function createSamplePdf(name = 'guide.pdf', text = 'Usage guide'):
   const document = await PDFDocument.create();
   document.addPage().drawText(text, { x: 60, y: 760, size: 18, lineHeight: 30 });
   return new File([new Uint8Array(await document.save())], name, { type: 'application/pdf' });
+}
+
+/** Returns random bytes between a PDF's start and end markers, which is all that the server checks. */
+export function createPdfOfSize(sizeBytes: number): File {
+  const [header, trailer] = ['%PDF-1.7\n', '\n%%EOF\n'];
+  return new File([header, randomBytes(sizeBytes - header.length - trailer.length), trailer], 'large.pdf');
 }
 
 /** Returns a PDF whose page is one gray image in CCITT Group 4, the encoding that document scanners use. */

@@ -24,7 +24,7 @@ export class CaseEvidenceService {
   async downloadFile(id: string): Promise<StreamableFile> {
     const evidence = await this.manager.findOneBy(EvidenceEntity, { id, isStaged: false });
     if (!evidence) throw new ApiException(404, 'evidence_not_found', 'There is no such file.');
-    return this.storage.createDownload(evidence);
+    return this.storage.downloadFile(evidence);
   }
 
   /** Hashes each statement's stored text and bytes, and compares that with the hash in its contract event. */
