@@ -113,6 +113,31 @@ describe('creating', () => {
   });
 });
 
+describe('a wallet with 500 unfunded agreements', () => {
+  let user: ApiUser;
+
+  beforeAll(async () => {
+    user = await stack.createUser();
+    await stack.database.query(
+      `INSERT INTO agreements (id, share_code, title, status, creator_role, provider_pub_key, asset_id, total,
+         operator_fee_rate, review_days, auto_release, first_deadline, created_at)
+       SELECT gen_random_uuid(), n, 'Logo', 'Accepted', 'client', $1, 'native', 1, 0, 1, true, 'infinity', now()
+       FROM generate_series(1, 500) n`,
+      [user.publicKey],
+    );
+  });
+
+  it('cannot create another', async () => {
+    expect((await postAgreement(user, {})).data.code).toBe('unfunded_limit_reached');
+  });
+
+  it('cannot accept another', async () => {
+    const { agreement } = await createDraftAgreement(stack);
+
+    expect((await postAcceptance(user, agreement)).data.code).toBe('unfunded_limit_reached');
+  });
+});
+
 describe('opening a link', () => {
   it('shows a Draft to any signed-in holder, without the creator’s email', async () => {
     const { client, provider, agreement } = await createDraftAgreement(stack);
@@ -212,7 +237,7 @@ describe('accepting', () => {
   it('refuses a share code with a NUL byte', async () => {
     const { provider, agreement } = await createDraftAgreement(stack);
 
-    expect((await postAcceptance(provider, { ...agreement, shareCode: '\0'.repeat(10) })).status).toBe(404);
+    expect((await postAcceptance(provider, { ...agreement, shareCode: '\0'.repeat(10) })).status).toBe(422);
   });
 
   it('refuses a Draft whose first deadline has passed', async () => {

@@ -164,6 +164,15 @@ describe('the process', () => {
     );
   });
 
+  it.each([
+    ['ESCROW_WASM_HASH', 'ab'.repeat(32)],
+    ['ARBITER_ACCOUNT', DEV_KEYS.issuer.publicKey()],
+  ])('refuses another %s while an accepted agreement is open', async (name, value) => {
+    await createAcceptedAgreement(stack);
+
+    await expect(startServer({ [name]: value })).rejects.toThrow(new RegExp(`${name}.* was accepted`));
+  });
+
   it('leaves a task to the process that holds its lock, and takes over when that one ends', async () => {
     const { client, agreement } = await createAcceptedAgreement(stack);
     const lockHolder = await stack.database.connect();

@@ -31,6 +31,8 @@ export function createNotFoundError(): ApiException {
   );
 }
 
+export const CANCELLED_MESSAGE = 'This agreement was cancelled or has expired. Ask for a new link.';
+
 /** Loads a milestone with its agreement. Throws 404 unless `publicKey` is one of its parties. */
 export async function getMilestoneAsParty(
   manager: EntityManager,

@@ -25,8 +25,7 @@ import { AgreementDetailService } from './agreement-detail.service.ts';
 import { AgreementEventEntity } from './agreement-event.entity.ts';
 import { AgreementEntity } from './agreement.entity.ts';
 import { MilestoneEntity } from './milestone.entity.ts';
-
-const MAX_DRAFT_COUNT = 500;
+import { assertBelowUnfundedLimit } from './unfunded-limit.ts';
 
 @Injectable()
 export class AgreementCreationService {
@@ -49,7 +48,7 @@ export class AgreementCreationService {
     await this.manager.transaction(async (transaction) => {
       await acquireTransactionLock(transaction, `agreement-creation:${id}`);
       if (await transaction.existsBy(AgreementEntity, { id })) return;
-      await assertBelowDraftLimit(transaction, caller.publicKey);
+      await assertBelowUnfundedLimit(transaction, caller.publicKey);
       await this.insertDraft(transaction, caller.publicKey, { ...input, id }, now);
     });
 
@@ -96,20 +95,6 @@ export class AgreementCreationService {
       actorRole: role,
       at: now,
     });
-  }
-}
-
-async function assertBelowDraftLimit(transaction: EntityManager, publicKey: string): Promise<void> {
-  const draftCount = await transaction.countBy(AgreementEntity, [
-    { status: 'Draft', clientPubKey: publicKey },
-    { status: 'Draft', providerPubKey: publicKey },
-  ]);
-  if (draftCount >= MAX_DRAFT_COUNT) {
-    throw new ApiException(
-      409,
-      'draft_limit_reached',
-      `You have ${MAX_DRAFT_COUNT} drafts. Cancel one to make another.`,
-    );
   }
 }
 

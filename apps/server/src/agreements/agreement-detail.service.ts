@@ -5,7 +5,7 @@ import { ApiException } from '../common/api.exception.ts';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
 import { PreparedQueriesService } from '../database/prepared-queries.service.ts';
-import { createNotFoundError, getPartyRole } from './agreement-access.ts';
+import { CANCELLED_MESSAGE, createNotFoundError, getPartyRole } from './agreement-access.ts';
 import { DETAIL_BY_CODE_QUERY, DETAIL_BY_ID_QUERY, type DetailRow } from './agreement-detail.query.ts';
 import { toAgreement } from './agreement.mapper.ts';
 
@@ -48,10 +48,6 @@ export class AgreementDetailService {
           'agreement_private',
           'This agreement was already accepted. Only its two parties can open it.',
         )
-      : new ApiException(
-          403,
-          'agreement_cancelled',
-          'This agreement was cancelled or has expired. Ask for a new link.',
-        );
+      : new ApiException(403, 'agreement_cancelled', CANCELLED_MESSAGE);
   }
 }

@@ -35,12 +35,12 @@ const MILESTONES_SQL = selectJsonArray(`
  * Parameters: the viewer's key, and the exclusive upper bound of `sequence`.
  * Each role has its own ordered index scan; an OR would read and sort all of the viewer's agreements.
  */
-function buildListSql(statusPredicate: string): string {
+function buildListSql(statusPredicate: string, limit: number | 'ALL' = PAGE_SIZE + 1): string {
   const selectAs = (role: Role, otherRole: Role): string => `
     SELECT id, sequence, title, status, creator_role, asset_id, total, auto_release, escrow_problem, created_at,
       '${role}' AS viewer_role, ${otherRole}_pub_key AS counterparty_key
     FROM agreements WHERE ${role}_pub_key = $1 AND sequence < $2 AND ${statusPredicate}
-    ORDER BY sequence DESC LIMIT ${PAGE_SIZE + 1}`;
+    ORDER BY sequence DESC LIMIT ${limit}`;
   return `
     SELECT a.id, a.sequence, a.title, a.status, a.creator_role AS "creatorRole", a.asset_id AS "assetId", a.total,
       a.auto_release AS "autoRelease", a.escrow_problem AS "escrowProblem",
@@ -50,11 +50,15 @@ function buildListSql(statusPredicate: string): string {
       ${MILESTONES_SQL} AS milestones,
       ${PENDING_ACTIONS_SQL} AS "pendingActions"
     FROM ((${selectAs('client', 'provider')}) UNION ALL (${selectAs('provider', 'client')})) a
-    ORDER BY a.sequence DESC LIMIT ${PAGE_SIZE + 1}`;
+    ORDER BY a.sequence DESC LIMIT ${limit}`;
 }
 
 export const OPEN_LIST_QUERY: PreparedQuery = { name: 'open-agreements', text: buildListSql(IS_OPEN_SQL) };
 export const CLOSED_LIST_QUERY: PreparedQuery = {
   name: 'closed-agreements',
   text: buildListSql(IS_CLOSED_SQL),
+};
+export const ALL_OPEN_QUERY: PreparedQuery = {
+  name: 'all-open-agreements',
+  text: buildListSql(IS_OPEN_SQL, 'ALL'),
 };

@@ -10,7 +10,13 @@ import { z } from 'zod';
 import { buildPage, decodeCursor } from '../common/cursor.ts';
 import { PreparedQueriesService, type PreparedQuery } from '../database/prepared-queries.service.ts';
 import { NetworkClock } from '../stellar/network-clock.ts';
-import { CLOSED_LIST_QUERY, OPEN_LIST_QUERY, PAGE_SIZE, type SummaryRow } from './agreement-list.query.ts';
+import {
+  ALL_OPEN_QUERY,
+  CLOSED_LIST_QUERY,
+  OPEN_LIST_QUERY,
+  PAGE_SIZE,
+  type SummaryRow,
+} from './agreement-list.query.ts';
 import { toAgreementSummary } from './agreement.mapper.ts';
 
 const OVERVIEW_AWAITING_COUNT = 3;
@@ -44,10 +50,8 @@ export class AgreementListService {
   }
 
   async getOverview(publicKey: string): Promise<AgreementOverview> {
-    const openAgreements: AgreementSummary[] = [];
-    for await (const batch of this.readBatches(OPEN_LIST_QUERY, publicKey, MAX_SEQUENCE)) {
-      openAgreements.push(...batch.map(({ summary }) => summary));
-    }
+    const rows = await this.queries.findRows<SummaryRow>(ALL_OPEN_QUERY, [publicKey, MAX_SEQUENCE]);
+    const openAgreements = rows.map(toAgreementSummary);
     const protectedAgreements = openAgreements.filter(({ isProtected }) => isProtected);
     const awaiting = openAgreements
       .filter((summary) => this.isAwaitingViewer(summary))

@@ -9,6 +9,7 @@ import { AgreementListService } from './agreement-list.service.ts';
 import { AgreementEntity } from './agreement.entity.ts';
 import { AgreementsController } from './agreements.controller.ts';
 import { DraftsService } from './drafts.service.ts';
+import { EscrowSettingsService } from './escrow-settings.service.ts';
 import { MilestoneEntity } from './milestone.entity.ts';
 
 @Module({
@@ -18,7 +19,13 @@ import { MilestoneEntity } from './milestone.entity.ts';
     NotificationsModule,
   ],
   controllers: [AgreementsController],
-  providers: [AgreementCreationService, AgreementDetailService, AgreementListService, DraftsService],
+  providers: [
+    AgreementCreationService,
+    AgreementDetailService,
+    AgreementListService,
+    DraftsService,
+    EscrowSettingsService,
+  ],
   exports: [AgreementDetailService],
 })
 export class AgreementsModule {}

@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { getAgreementActions, getOtherRole, listAgreementSubjects, type Role } from '@tramo/domain';
+import {
+  getAgreementActions,
+  getOtherRole,
+  listAgreementSubjects,
+  parseShareCode,
+  type Role,
+} from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import { EntityManager } from 'typeorm';
 import type { Caller } from '../auth/access.decorator.ts';
@@ -10,6 +16,7 @@ import type { Config } from '../config/config.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { NetworkClock } from '../stellar/network-clock.ts';
 import {
+  CANCELLED_MESSAGE,
   createNotFoundError,
   getPartyRole,
   listOtherParties,
@@ -20,6 +27,7 @@ import { AgreementEventEntity } from './agreement-event.entity.ts';
 import { AgreementEntity } from './agreement.entity.ts';
 import { deriveEscrowIdentity } from './escrow-identity.ts';
 import { MilestoneEntity } from './milestone.entity.ts';
+import { assertBelowUnfundedLimit } from './unfunded-limit.ts';
 
 /** The two ways out of Draft. Both lock the row, so that concurrent requests have one winner. */
 @Injectable()
@@ -33,7 +41,8 @@ export class DraftsService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async acceptDraft(caller: Caller, id: string, shareCode: string): Promise<Agreement> {
+  async acceptDraft(caller: Caller, id: string, typedCode: string): Promise<Agreement> {
+    const shareCode = parseShareCode(typedCode);
     const now = await this.clock.fetchTime();
     await this.manager.transaction(async (transaction) => {
       const agreement = await lockAgreement(transaction, id);
@@ -45,6 +54,7 @@ export class DraftsService {
       if (!getAgreementActions(agreement, callerRole, now).includes('accept'))
         throw createAcceptError(agreement, callerRole);
       await this.availability.assertOffered(listAgreementSubjects(agreement), caller, transaction);
+      await assertBelowUnfundedLimit(transaction, caller.publicKey);
 
       const party = { [PARTY_KEY_PROPERTIES[acceptingRole]]: caller.publicKey };
       const identity = deriveEscrowIdentity({ ...agreement, ...party }, this.config);
@@ -109,11 +119,7 @@ function createAcceptError({ status }: AgreementEntity, callerRole: Role | null)
       'You can’t accept your own agreement. Share its link instead.',
     );
   if (status === 'Draft' || status === 'Cancelled') {
-    return new ApiException(
-      409,
-      'agreement_cancelled',
-      'This agreement was cancelled or has expired. Ask for a new link.',
-    );
+    return new ApiException(409, 'agreement_cancelled', CANCELLED_MESSAGE);
   }
   return new ApiException(409, 'already_accepted', 'Someone else already accepted this agreement.');
 }
