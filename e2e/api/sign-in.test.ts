@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import {
+  ADMIN_EMAILS,
   createHttpClient,
   readBody,
   receiveCode,
@@ -121,6 +122,15 @@ describe('one-time codes', () => {
       code: 'code_limit_reached',
     });
   });
+
+  it.each([ADMIN_EMAILS[1], 'stranger@tramo.test'])(
+    'limits console codes for %s, so that the limit does not reveal an administrator',
+    async (email) => {
+      await readBody(stack.http.post('/admin/auth/request', { email }));
+
+      expect((await stack.http.post('/admin/auth/request', { email })).data.code).toBe('code_recently_sent');
+    },
+  );
 
   it('reports an SMTP failure and allows an immediate retry', async () => {
     const email = createEmail();

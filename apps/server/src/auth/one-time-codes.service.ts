@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHmac, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { Injectable, Logger } from '@nestjs/common';
 import { HOUR_MS } from '@tramo/domain';
 import type { CodeRequestResult } from '@tramo/domain/schemas';
@@ -46,6 +46,12 @@ export class OneTimeCodesService {
         'We couldn’t send the email. Check the address and try again.',
       );
     }
+    return { resendAfterSeconds: this.config.CODE_RESEND_SECONDS };
+  }
+
+  /** Responds like `sendCode`, send limits included, but sends nothing and stores a value that no code matches. */
+  async storeDecoyCode(context: CodeContext): Promise<CodeRequestResult> {
+    await this.storeCode(context, randomUUID());
     return { resendAfterSeconds: this.config.CODE_RESEND_SECONDS };
   }
 

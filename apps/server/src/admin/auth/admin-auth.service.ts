@@ -18,10 +18,11 @@ export class AdminAuthService {
   ) {}
 
   /** An email outside ADMIN_EMAILS gets the same response and no code. */
-  async requestCode(email: string): Promise<CodeRequestResult> {
-    if (!this.config.ADMIN_EMAILS.includes(email))
-      return { resendAfterSeconds: this.config.CODE_RESEND_SECONDS };
-    return this.codes.sendCode({ email, purpose: 'admin_sign_in' });
+  requestCode(email: string): Promise<CodeRequestResult> {
+    const context = { email, purpose: 'admin_sign_in' } as const;
+    return this.config.ADMIN_EMAILS.includes(email)
+      ? this.codes.sendCode(context)
+      : this.codes.storeDecoyCode(context);
   }
 
   async verifyCode({ email, code }: CodeVerification): Promise<SessionToken> {
