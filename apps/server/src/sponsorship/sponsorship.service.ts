@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { BASE_RESERVE, MIN_STARTING_BALANCE, NATIVE_ASSET_ID, toStroops } from '@tramo/domain';
+import { BASE_RESERVE, meetsSponsorshipMinimum, MIN_STARTING_BALANCE, NATIVE_ASSET_ID } from '@tramo/domain';
 import { EntityManager, Not } from 'typeorm';
 import { getSpendableXlm } from '../accounts/holding.ts';
 import { AvailabilityService } from '../availability/availability.service.ts';
@@ -48,7 +48,7 @@ export class SponsorshipService {
    */
   async reserveActivation(request: SponsorshipRequest): Promise<boolean> {
     const { agreementId, provider, assetId } = request;
-    if (!(await this.meetsMinimum(request))) return false;
+    if (!meetsSponsorshipMinimum(await this.availability.findAsset(assetId), request.total)) return false;
     const cost = calculateCost(assetId, request.createsAccount);
     const feeAccountXlm = getSpendableXlm(await this.ledger.getAccount(this.config.FEE_ACCOUNT));
     const now = this.clock.getTime();
@@ -67,11 +67,6 @@ export class SponsorshipService {
       ]);
       return true;
     });
-  }
-
-  private async meetsMinimum({ assetId, total }: SponsorshipRequest): Promise<boolean> {
-    const minimum = (await this.availability.findAsset(assetId))?.sponsorshipMinimum;
-    return typeof minimum === 'string' && total >= toStroops(minimum);
   }
 }
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getMilestoneActions, type Role } from '@tramo/domain';
+import { arePayoutsBlocked, getMilestoneActions, type Role } from '@tramo/domain';
 import type { PreparedTransaction } from '@tramo/domain/schemas';
 import { EntityManager } from 'typeorm';
 import { describeReceiveProblem, fetchHolding, findReceiveProblem } from '../../accounts/holding.ts';
@@ -78,7 +78,7 @@ export class MilestonePreparer {
     const payeeRole = PAYEE_ROLES[action];
     const payee = payeeRole && { client: clientPubKey, provider: providerPubKey }[payeeRole];
     if (!payee) return;
-    if (escrowProblem) {
+    if (arePayoutsBlocked(escrowProblem)) {
       const message =
         'The asset’s issuer has frozen or taken back the money in this agreement. Only the issuer can undo that.';
       throw new ApiException(409, 'asset_frozen', message);
@@ -89,7 +89,7 @@ export class MilestonePreparer {
     if (action === 'approve') await this.notifyBlockedProvider(milestone, payee);
     const walletName = payeeRole === callerRole ? 'Your wallet' : `The ${payeeRole}’s wallet`;
     const explanation = describeReceiveProblem(problem, walletName, assetId);
-    throw new ApiException(409, problem, `${explanation} The money stays protected.`);
+    throw new ApiException(409, problem, `${explanation} The money stays in the contract.`);
   }
 
   private notifyBlockedProvider(
