@@ -3,7 +3,7 @@ import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-l
 
 import { queryClient } from '../src/services/api/query-client';
 import { installWallet } from '../src/services/wallet-lifecycle';
-import { restoreWalletDraft } from '../src/stores/onboarding-store';
+import { confirmBackup, createWalletDraft } from '../src/stores/onboarding-store';
 import { useSendDraftStore } from '../src/stores/send-draft-store';
 import { saveSession } from '../src/stores/session-store';
 import { useSignInStore } from '../src/stores/sign-in-store';
@@ -29,7 +29,7 @@ const PARAMETERS: Record<string, string> = {
 
 const ROUTE_FILES = getMockContext('./app')
   .keys()
-  .filter((file) => !/_layout|\+not-found|^\.\/index/.test(file));
+  .filter((file) => !/_layout|\+|^\.\/index/.test(file));
 
 function buildPath(routeFile: string) {
   const segments = routeFile
@@ -64,7 +64,10 @@ async function preparePhone(routeFile: string) {
   const { deviceUnlock } = registerFakeServices();
   const draft = { '/agreements/agreement-1': buildAgreement({ status: 'Draft', provider: null }) };
   stubApi({ ...API_RESPONSES, ...(routeFile.endsWith('share.tsx') && draft) });
-  if (routeFile.includes('(onboarding)')) return restoreWalletDraft(MNEMONIC);
+  if (routeFile.includes('(onboarding)')) {
+    createWalletDraft();
+    return confirmBackup();
+  }
 
   await installWallet({ origin: 'restored', mnemonic: MNEMONIC, backupConfirmed: true }, { type: 'device' });
   if (routeFile.includes('sign-in')) return useSignInStore.setState({ email: 'ana@tramo.test' });

@@ -7,6 +7,7 @@ import {
 } from '../../test/fake-services';
 import { createWalletStore } from '../stores/create-wallet-store';
 import { useLockStore } from '../stores/lock-store';
+import { restoreWalletDraft, useOnboardingStore } from '../stores/onboarding-store';
 import { useWalletStore } from '../stores/wallet-store';
 import { queryClient } from './api/query-client';
 import { installWallet, loadWallet, removeWallet } from './wallet-lifecycle';
@@ -37,6 +38,15 @@ it('loads a stored wallet locked, without reading its encryption key', async () 
   expect(useWalletStore.getState().publicKey).toBe(PUBLIC_KEY);
   expect(useLockStore.getState().isLocked).toBe(true);
   expect(services.secureStorage.getItem).not.toHaveBeenCalledWith('tramo.device-key');
+});
+
+it('forgets the words of an abandoned recovery', async () => {
+  await install(MNEMONIC);
+  restoreWalletDraft(MNEMONIC);
+
+  await loadWallet();
+
+  expect(useOnboardingStore.getState().draft).toBeNull();
 });
 
 it('does not overwrite a secret that was unavailable at launch', async () => {

@@ -2,7 +2,7 @@ import { deriveKeypair } from '@tramo/stellar';
 
 import { attachWalletStores } from '../stores/create-wallet-store';
 import { lockApp, useLockStore } from '../stores/lock-store';
-import { useOnboardingStore, type WalletDraft } from '../stores/onboarding-store';
+import { discardRestoredDraft, useOnboardingStore, type WalletDraft } from '../stores/onboarding-store';
 import { clearSession, loadSession } from '../stores/session-store';
 import { useWalletStore, type WalletState } from '../stores/wallet-store';
 import { api, getRequestHeaders } from './api/client';
@@ -47,6 +47,7 @@ async function readWalletState(): Promise<Partial<WalletState>> {
 export async function loadWallet(): Promise<void> {
   const state = await readWalletState();
   if (state.publicKey) await openWalletData(state.publicKey);
+  discardRestoredDraft();
   lockApp();
   useWalletStore.setState({ ...useWalletStore.getInitialState(), ...state });
 }

@@ -35,7 +35,9 @@ export function requestPin(guard: PinGuard, reason: string): Promise<Uint8Array 
   useLockStore.getState().pinRequest?.resolve(null);
   return new Promise((resolvePromise) => {
     function resolve(key: Uint8Array | null): void {
-      useLockStore.setState({ pinRequest: null });
+      // A PIN check can finish after `lockApp` has replaced its request.
+      if (useLockStore.getState().pinRequest?.resolve === resolve)
+        useLockStore.setState({ pinRequest: null });
       resolvePromise(key);
     }
     useLockStore.setState({ pinRequest: { guard, reason, resolve } });

@@ -29,6 +29,11 @@ export function restoreWalletDraft(mnemonic: string): void {
   useOnboardingStore.setState({ draft: { origin: 'restored', mnemonic, backupConfirmed: true } });
 }
 
+/** The words of an abandoned recovery would let whoever holds the phone next set a new PIN. */
+export function discardRestoredDraft(): void {
+  useOnboardingStore.setState(({ draft }) => ({ draft: draft?.origin === 'created' ? draft : null }));
+}
+
 export function confirmBackup(): void {
   useOnboardingStore.setState(({ draft }) => ({ draft: draft && { ...draft, backupConfirmed: true } }));
 }

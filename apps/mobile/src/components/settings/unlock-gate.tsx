@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 import { unlockMnemonic } from '../../services/vault/unlock';
 import { Button, EmptyState, Screen, type IconName } from '../ui';
@@ -11,9 +12,17 @@ interface UnlockGateProps {
   children(mnemonic: string): ReactNode;
 }
 
-/** Renders `children` after an unlock. The words stay in its state, so they are gone when the screen closes. */
+/** Renders `children` after an unlock. It forgets the words when the screen closes or the user leaves the app. */
 export function UnlockGate({ children, ...introduction }: UnlockGateProps): ReactNode {
   const [mnemonic, setMnemonic] = useState<string | null>(null);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') setMnemonic(null);
+    });
+    return () => subscription.remove();
+  }, []);
+
   if (mnemonic) return children(mnemonic);
 
   return (

@@ -13,6 +13,8 @@ const MAX_LOCKOUT_SECONDS = 4 * 3600;
 const SALT_BYTES = 16;
 // Hermes has no JIT compiler, so the usual interactive cost of 2^15 would block each unlock for seconds.
 const SCRYPT_COST = 2 ** 12;
+// scrypt yields through setTimeout, which can take a whole frame on a phone. Its default interval is 10 ms.
+const YIELD_INTERVAL_MS = 100;
 
 export type PinResult = { isValid: true; key: Uint8Array } | ({ isValid: false } & PinAttempts);
 
@@ -21,7 +23,13 @@ async function derivePinSecrets(
   pin: string,
   { salt, cost }: Pick<PinGuard, 'salt' | 'cost'>,
 ): Promise<{ verifier: Uint8Array; key: Uint8Array }> {
-  const output = await scryptAsync(pin, hexToBytes(salt), { N: cost, r: 8, p: 1, dkLen: 2 * KEY_BYTES });
+  const output = await scryptAsync(pin, hexToBytes(salt), {
+    N: cost,
+    r: 8,
+    p: 1,
+    dkLen: 2 * KEY_BYTES,
+    asyncTick: YIELD_INTERVAL_MS,
+  });
   return { verifier: output.slice(0, KEY_BYTES), key: output.slice(KEY_BYTES) };
 }
 

@@ -27,6 +27,13 @@ it('does not read the encryption key if the prompt is cancelled', async () => {
   expect(services.secureStorage.getItem).not.toHaveBeenCalledWith('tramo.device-key');
 });
 
+it('does not start recovery if the prompt cannot be shown', async () => {
+  services.deviceUnlock.authenticate.mockRejectedValue(new Error('The current activity is not available'));
+
+  expect(await unlockKeypair('Send')).toBeNull();
+  expect(useWalletStore.getState().recoveryReason).toBeNull();
+});
+
 it('stays closed when a removed device lock is replaced by a new one', async () => {
   services.deviceUnlock.getType.mockResolvedValueOnce('none');
   await unlockKeypair('Send');

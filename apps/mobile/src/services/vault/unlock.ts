@@ -21,7 +21,8 @@ export async function validateGuard(wallet: LocalWallet): Promise<LocalWallet> {
 }
 
 export function authenticateOnDevice(reason: string): Promise<boolean> {
-  return runSystemPrompt(() => getServices().deviceUnlock.authenticate(reason));
+  // Android rejects if it has no activity to show the prompt in, which says nothing about the stored key.
+  return runSystemPrompt(() => getServices().deviceUnlock.authenticate(reason)).catch(() => false);
 }
 
 async function requestKey({ guard }: LocalWallet, reason: string): Promise<Uint8Array | null> {
