@@ -14,7 +14,7 @@ export default function CreateWalletScreen(): ReactNode {
   return (
     <Screen
       title="Your recovery words"
-      subtitle="Write all 24 on paper, in this order."
+      subtitle="They bring your wallet back on a new phone. Write all 24 on paper, in this order."
       headerCenter={<OnboardingProgress step="words" />}
       footer={<Button label="I wrote them down" onPress={() => router.push('/backup-check')} />}
     >

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { LostKeysWarning } from '../../src/components/recovery-words/lost-keys-warning';
 import { MnemonicField } from '../../src/components/recovery-words/mnemonic-field';
+import { WordSuggestions } from '../../src/components/recovery-words/word-suggestions';
 import { Button, Screen } from '../../src/components/ui';
 import { restoreWalletDraft } from '../../src/stores/onboarding-store';
 import { useWalletStore } from '../../src/stores/wallet-store';
@@ -43,7 +44,12 @@ export default function RestoreWalletScreen(): ReactNode {
           ? `Enter the recovery words of ${shortenAddress(expectedPublicKey)}.`
           : 'Enter the 12 or 24 recovery words from Tramo or any other Stellar wallet.'
       }
-      footer={<Button label="Restore wallet" onPress={submitWords} />}
+      footer={
+        <>
+          <WordSuggestions text={text} onChangeText={changeText} />
+          <Button label="Restore wallet" onPress={submitWords} />
+        </>
+      }
     >
       <MnemonicField value={text} error={error} onChangeText={changeText} />
       <LostKeysWarning />

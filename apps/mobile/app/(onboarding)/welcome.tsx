@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { WelcomeCard } from '../../src/components/onboarding/welcome-card';
 import { Button, FadeIn, Logo, Notice, Screen, Text } from '../../src/components/ui';
-import { SIZES, SPACING } from '../../src/constants/theme';
+import { SPACING } from '../../src/constants/theme';
+import { useHasLargeText } from '../../src/hooks/use-has-large-text';
+import { useIsCompact } from '../../src/hooks/use-is-compact';
 import { createWalletDraft } from '../../src/stores/onboarding-store';
 import { usePendingLinkStore } from '../../src/stores/pending-link-store';
 
@@ -15,7 +17,8 @@ function startCreation(): void {
 
 export default function WelcomeScreen(): ReactNode {
   const { shareCode } = usePendingLinkStore();
-  const isCompact = useWindowDimensions().height < SIZES.compactScreenHeight;
+  const isCompact = useIsCompact();
+  const hasRoomForCard = !useHasLargeText() && !(isCompact && shareCode);
   const titleVariant = isCompact ? 'title' : 'display';
 
   return (
@@ -36,9 +39,7 @@ export default function WelcomeScreen(): ReactNode {
           Set up your wallet and we’ll open it.
         </Notice>
       )}
-      <FadeIn style={styles.illustration}>
-        {!(isCompact && shareCode) && <WelcomeCard isCompact={isCompact} />}
-      </FadeIn>
+      <FadeIn style={styles.illustration}>{hasRoomForCard && <WelcomeCard isCompact={isCompact} />}</FadeIn>
       <Text variant={titleVariant}>
         Pay and get paid,{'\n'}
         <Text variant={titleVariant} color="secondary" role="none">

@@ -7,6 +7,8 @@ import { api } from '../services/api/client';
 import { queryClient } from '../services/api/query-client';
 import { getServices } from '../services/registry';
 import { useConnectionStore } from '../stores/connection-store';
+import { useAnnouncement } from './use-announcement';
+import { useIsOnline } from './use-is-online';
 
 const RECOVERY_INTERVAL_MS = 5000;
 
@@ -23,6 +25,9 @@ function retryFailedRequests(): void {
 
 /** Gives the query client the connectivity and foreground state, and recovers after an outage. */
 export function useConnectionMonitor(): void {
+  // Every open screen has its own offline notice, so the notices would repeat this announcement.
+  useAnnouncement(useIsOnline() ? null : 'You’re offline');
+
   useEffect(() => {
     const unsubscribe = getServices().connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline));
     const subscription = AppState.addEventListener('change', (state) =>

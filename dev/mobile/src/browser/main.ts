@@ -9,7 +9,8 @@ import { installWallet } from '@tramo/mobile/src/services/wallet-lifecycle';
 import { saveSession } from '@tramo/mobile/src/stores/session-store';
 import { useWalletStore } from '@tramo/mobile/src/stores/wallet-store';
 
-import { phoneLog, setControls } from './phone-state';
+import { applyFontScale } from './font-scale';
+import { getControls, phoneLog, setControls } from './phone-state';
 import { createBrowserServices, push } from './services';
 
 /** Stores what onboarding and sign-in would have stored. */
@@ -23,6 +24,9 @@ async function installLogin(): Promise<void> {
   );
   await saveSession({ level: 'user', token, publicKey: useWalletStore.getState().publicKey });
 }
+
+const { fontScale } = getControls();
+if (fontScale !== 1) applyFontScale(fontScale);
 
 const services = createBrowserServices();
 window.phone = { log: phoneLog, setControls, emitPush: push.emit };

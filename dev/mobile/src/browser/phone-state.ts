@@ -7,6 +7,7 @@ const DEFAULT_CONTROLS: PhoneControls = {
   unlockType: 'face',
   skipsLockScreen: true,
   secureStorage: 'working',
+  fontScale: 1,
   isCameraAllowed: true,
   areNotificationsAllowed: true,
   scannedCode: null,

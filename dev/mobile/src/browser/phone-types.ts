@@ -6,6 +6,8 @@ export interface PhoneControls {
   skipsLockScreen: boolean;
   /** `failing`: every call throws. `empty`: reads return nothing. */
   secureStorage: 'working' | 'failing' | 'empty';
+  /** The system's text size; 2 is 200%. A change applies after a reload. */
+  fontScale: number;
   isCameraAllowed: boolean;
   areNotificationsAllowed: boolean;
   /** The QR code that the scanner reads next. */

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppStage } from '../../hooks/use-app-stage';
@@ -22,12 +22,18 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
   const stage = useAppStage();
   const pinRequest = useLockStore((state) => state.pinRequest);
   const isLocked = useLockStore((state) => state.isLocked) && (stage === 'signIn' || stage === 'main');
-  const hasOverlay = isLocked || isCovered || pinRequest !== null;
+  const needsUnlock = isLocked || pinRequest !== null;
+  const hasOverlay = needsUnlock || isCovered;
   const cancelPin = pinRequest && !isLocked ? () => pinRequest.resolve(null) : undefined;
 
   useEffect(() => {
     if (isLocked) void unlockApp();
   }, [isLocked]);
+
+  // The cover leaves the field focused, so that typing resumes after the user has fetched a code or an address.
+  useEffect(() => {
+    if (needsUnlock) Keyboard.dismiss();
+  }, [needsUnlock]);
 
   return (
     <>

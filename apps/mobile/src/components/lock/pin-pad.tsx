@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { PIN_LENGTH } from '../../services/vault/pin';
-import { Circle, Icon, Keypad, PinDots, playHaptic, Text } from '../ui';
+import { Circle, Icon, Keypad, PinDots, Text } from '../ui';
 
 interface PinPadProps {
   title: string;
@@ -27,17 +28,14 @@ export function PinPad({
 }: PinPadProps): ReactNode {
   const [digits, setDigits] = useState('');
   const [errorCount, setErrorCount] = useState(0);
-  const isCompact = useWindowDimensions().height < SIZES.compactScreenHeight;
+  const isCompact = useIsCompact();
   useAnnouncement(error);
 
   async function appendDigit(digit: string): Promise<void> {
     const pin = digits + digit;
     setDigits(pin);
     if (pin.length < PIN_LENGTH) return;
-    if (!(await onSubmit(pin))) {
-      playHaptic('error');
-      setErrorCount(errorCount + 1);
-    }
+    if (!(await onSubmit(pin))) setErrorCount(errorCount + 1);
     setDigits('');
   }
 

@@ -1,17 +1,17 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { capitalizeText } from '../../utils/text';
-import { Card, IconCircle, SegmentBar, StepList, Text } from '../ui';
+import { Card, IconCircle, SegmentBar, StepList, Text, type BarSegment, type Step } from '../ui';
 
-const SEGMENTS: ComponentProps<typeof SegmentBar>['segments'] = [
+const SEGMENTS: BarSegment[] = [
   { weight: 3, color: 'success' },
   { weight: 5, color: 'accent' },
   { weight: 4, color: 'fill' },
 ];
 
-const STEPS: ComponentProps<typeof StepList>['steps'] = [
+const STEPS: Step[] = [
   {
     key: 'agree',
     icon: 'checkmark',

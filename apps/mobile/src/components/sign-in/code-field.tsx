@@ -15,7 +15,7 @@ interface CodeFieldProps {
 
 /** One transparent input over six boxes, so that paste and one-time-code autofill work. */
 export function CodeField({ value, error, onChangeText }: CodeFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
 
   function getBorderColor(index: number): string {
     if (error) return colors.danger;
@@ -41,7 +41,6 @@ export function CodeField({ value, error, onChangeText }: CodeFieldProps): React
           caretHidden
           autoComplete="one-time-code"
           keyboardType="number-pad"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           value={value}
           onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.transparent }]}

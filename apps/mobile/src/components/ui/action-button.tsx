@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { Circle } from './circle';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -13,11 +14,12 @@ interface ActionButtonProps extends Action {
 }
 
 export function ActionButton({ icon, label, isPrimary, ...touchableProps }: ActionButtonProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={label}
       haptic={isPrimary ? 'medium' : 'light'}
-      style={styles.action}
+      style={[styles.action, hasLargeText && styles.wideAction]}
       {...touchableProps}
     >
       <Circle diameter={SIZES.actionCircle} color={isPrimary ? 'primary' : 'card'}>
@@ -32,4 +34,5 @@ export function ActionButton({ icon, label, isPrimary, ...touchableProps }: Acti
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, flexShrink: 1, minWidth: SIZES.slider, alignItems: 'center', gap: SPACING.sm },
+  wideAction: { flexBasis: '40%', marginBottom: SPACING.sm },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { DisabledReason } from './disabled-reason';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type Action } from './touchable';
@@ -34,14 +35,10 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <View style={styles.container}>
-      {disabledReason ? (
-        <Text variant="caption" color="secondary" align="center">
-          {disabledReason}
-        </Text>
-      ) : null}
+    <DisabledReason reason={disabledReason}>
       <Touchable
         label={label}
+        accessibilityHint={disabledReason ?? undefined}
         onPress={onPress}
         haptic={variant === 'primary' ? 'medium' : 'light'}
         isBusy={isLoading}
@@ -54,12 +51,11 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-    </View>
+    </DisabledReason>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
   button: {
     minHeight: SIZES.button,
     borderRadius: RADII.button,

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   chip: {
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     gap: SIZES.dot,
     borderRadius: RADII.full,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useTheme } from '../../hooks/use-theme';
 import { Shake } from './shake';
 
@@ -12,16 +13,12 @@ interface PinDotsProps {
 
 export function PinDots({ length, filledCount, errorCount }: PinDotsProps): ReactNode {
   const { colors } = useTheme();
+  const label = `${filledCount} of ${length} digits entered`;
+  useAnnouncement(filledCount > 0 ? label : null);
   const filledStyle = { backgroundColor: colors.text, borderColor: colors.text };
   return (
     <Shake trigger={errorCount}>
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={`${filledCount} of ${length} digits entered`}
-        style={styles.dots}
-      >
+      <View accessible role="status" aria-label={label} style={styles.dots}>
         {Array.from({ length }, (_, index) => (
           <View
             key={index}

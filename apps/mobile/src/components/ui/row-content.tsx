@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TYPOGRAPHY, type ColorName, type Tone } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { Icon, type IconName } from './icon';
 import { IconCircle } from './icon-circle';
 import { estimateTextWidth, Text } from './text';
@@ -29,6 +30,7 @@ export function RowContent(props: RowContentProps): ReactNode {
     props;
   const { width, fontScale } = useWindowDimensions();
   const isStacked =
+    useHasLargeText() ||
     estimateTextWidth(value ?? '', TYPOGRAPHY.rowTitle.fontSize * fontScale) > width * MAX_VALUE_WIDTH_RATIO;
   const align = isStacked ? 'left' : 'right';
   const values = value ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -33,6 +34,7 @@ export function ScreenHeader({
   headerRight,
 }: ScreenHeaderProps): ReactNode {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const tabTitle = isTab && title && (
     <Text variant={isCompact ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
       {title}
@@ -46,7 +48,13 @@ export function ScreenHeader({
     <View style={styles.header}>
       <View style={[styles.side, styles.flexibleSide]}>{left}</View>
       {typeof headerCenter === 'string' ? (
-        <Text role="heading" variant="rowTitle" align="center" numberOfLines={1} style={styles.centerTitle}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          align="center"
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={styles.centerTitle}
+        >
           {headerCenter}
         </Text>
       ) : (

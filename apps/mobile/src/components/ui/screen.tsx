@@ -2,6 +2,8 @@ import type { ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-has-large-text';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useTheme } from '../../hooks/use-theme';
 import { KeyboardAwareScrollView } from './keyboard-aware-scroll-view';
@@ -33,6 +35,10 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  // A fixed footer of large text would leave a small screen no room for its content.
+  const isFooterScrolled = isScrollable && isCompact && hasLargeText;
   const bottomInset = header.isTab ? 0 : insets.bottom;
 
   const content = (
@@ -66,11 +72,12 @@ export function Screen({
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           >
             {content}
+            {footer && isFooterScrolled ? <View style={styles.scrolledFooter}>{footer}</View> : null}
           </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, styles.content]}>{content}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && !isFooterScrolled ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   titles: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs },
+  scrolledFooter: { marginTop: 'auto', gap: SPACING.sm },
   footer: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.sm,

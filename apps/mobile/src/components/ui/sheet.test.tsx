@@ -6,13 +6,28 @@ function renderOpenSheet() {
   const onClose = jest.fn();
   render(<Sheet isOpen title="Options" onClose={onClose} />);
   const { instance, props } = screen.UNSAFE_getByType(TrueSheet);
-  return { onClose, dismiss: jest.spyOn(instance, 'dismiss'), emitDidDismiss: props.onDidDismiss };
+  return {
+    onClose,
+    dismiss: jest.spyOn(instance, 'dismiss'),
+    emitDidPresent: props.onDidPresent,
+    emitDidDismiss: props.onDidDismiss,
+  };
 }
 
 it('dismisses the native sheet when it unmounts while open', () => {
   const { dismiss } = renderOpenSheet();
 
   screen.unmount();
+
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses again if it was closed during its entrance', () => {
+  const { onClose, dismiss, emitDidPresent } = renderOpenSheet();
+  screen.rerender(<Sheet isOpen={false} title="Options" onClose={onClose} />);
+  dismiss.mockClear();
+
+  emitDidPresent();
 
   expect(dismiss).toHaveBeenCalledTimes(1);
 });

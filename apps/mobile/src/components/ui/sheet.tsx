@@ -2,6 +2,7 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
+import { useKeyboardHeight } from '../../hooks/use-keyboard-height';
 import { useTheme } from '../../hooks/use-theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -18,7 +19,8 @@ export interface SheetProps {
 
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  // The keyboard lifts the sheet, and content that no longer fits above it has to scroll.
+  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
   const sheetRef = useRef<TrueSheet>(null);
   const isPresentedRef = useRef(false);
 
@@ -36,6 +38,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
     };
   }, [isOpen]);
 
+  // The native sheet ignores `dismiss` until its entrance has ended.
+  function handlePresent(): void {
+    if (!isPresentedRef.current) void sheetRef.current?.dismiss();
+  }
+
   // A drag, a tap outside or Android's Back dismisses the sheet natively while `isOpen` is still true.
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -50,6 +57,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       cornerRadius={RADII.hero}
       backgroundColor={colors.sheet}
       accessibilityOptions={{ paneTitle: title }}
+      onDidPresent={handlePresent}
       onDidDismiss={handleDismiss}
     >
       <View style={styles.header}>
@@ -62,7 +70,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
         nestedScrollEnabled
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height * MAX_CONTENT_HEIGHT_RATIO }}
+        style={{ maxHeight: availableHeight * MAX_CONTENT_HEIGHT_RATIO }}
         contentContainerStyle={styles.content}
       >
         {children}

@@ -4,8 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION, OPACITY, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { useTheme } from '../../hooks/use-theme';
 import { Circle } from './circle';
+import { DisabledReason } from './disabled-reason';
 import { playHaptic } from './haptics';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -29,6 +31,7 @@ export function SlideToConfirm({
   isLoading,
 }: SlideToConfirmProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const [maxOffset, setMaxOffset] = useState(0);
   const progress = useSharedValue(0);
   const isBlocked = Boolean(isDisabled || disabledReason);
@@ -52,24 +55,25 @@ export function SlideToConfirm({
   const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
   return (
-    <View style={styles.container}>
-      {disabledReason ? (
-        <Text variant="caption" color="secondary" align="center">
-          {disabledReason}
-        </Text>
-      ) : null}
+    <DisabledReason reason={disabledReason}>
       <GestureDetector gesture={panGesture}>
         <View
           accessible
           role="button"
           aria-label={label}
+          accessibilityHint={disabledReason ?? 'Double-tap instead of sliding.'}
           aria-disabled={!isEnabled}
           aria-busy={isLoading}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={handleConfirm}
           onAccessibilityTap={handleConfirm}
           onLayout={({ nativeEvent }) => setMaxOffset(nativeEvent.layout.width - SIZES.slider)}
-          style={[styles.track, { backgroundColor: colors.fill }, isBlocked && styles.blocked]}
+          style={[
+            styles.track,
+            { backgroundColor: colors.fill },
+            hasLargeText && styles.largeTextTrack,
+            isBlocked && styles.blocked,
+          ]}
         >
           <Animated.View style={labelStyle}>
             <Text variant="button" align="center" selectable={false} numberOfLines={1} adjustsFontSizeToFit>
@@ -87,18 +91,18 @@ export function SlideToConfirm({
           </Animated.View>
         </View>
       </GestureDetector>
-    </View>
+    </DisabledReason>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
   track: {
     height: SIZES.slider,
     justifyContent: 'center',
     borderRadius: RADII.full,
     paddingHorizontal: SIZES.slider,
   },
+  largeTextTrack: { paddingRight: SPACING.lg },
   blocked: { opacity: OPACITY.disabled },
   thumb: { position: 'absolute', left: SPACING.xs, top: SPACING.xs },
 });

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/use-format';
 import { useTheme } from '../../hooks/use-theme';
 import { FieldMessage } from './field-message';
 import { Shake } from './shake';
-import { MAX_FONT_SCALE, Text } from './text';
+import { getMaxFontScale, Text } from './text';
 
 /** A single-line field shows its counter from this fraction of `characterLimit`. */
 const COUNTER_THRESHOLD = 0.75;
@@ -36,7 +36,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { formatNumber } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
   const { value, multiline } = inputProps;
@@ -60,10 +60,12 @@ export function TextField({
         <View style={[styles.box, boxColors]}>
           <TextInput
             aria-label={label}
+            accessibilityHint={error || hint}
             placeholderTextColor={colors.secondary}
-            selectionColor={colors.accent}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            // Android would draw `selectionColor` opaque, which makes selected text unreadable.
+            cursorColor={colors.accent}
+            selectionHandleColor={colors.accent}
+            maxFontSizeMultiplier={getMaxFontScale('body')}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);

@@ -5,15 +5,19 @@ import { useTheme } from '../../hooks/use-theme';
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
 
-// Both platforms scale large text less than body text, so that a title's words still fit on a line.
-export const MAX_FONT_SCALE = 2;
-const MAX_LARGE_FONT_SCALE = 1.35;
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
 
 /** Advance width of a tabular Inter digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.64;
 
 export function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * DIGIT_WIDTH_RATIO;
+}
+
+/** Large text scales less than body text, so that a title's words still fit on a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize));
 }
 
 interface TextProps extends NativeTextProps {
@@ -32,11 +36,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const isLarge = TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.heading.fontSize;
   return (
     <NativeText
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align },

@@ -26,8 +26,9 @@ export function Touchable({
   onPress,
   label,
   haptic,
-  isDisabled,
-  isBusy,
+  // Android ignores a change from true to undefined, which would leave the native view disabled.
+  isDisabled = false,
+  isBusy = false,
   role = 'button',
   style,
   ...pressableProps
