@@ -82,6 +82,7 @@ export function registerFakeServices() {
       showLocalAlert: jest.fn(),
     },
     screenCapture: { prevent: jest.fn(), allow: jest.fn() },
+    setColorScheme: jest.fn(),
     openSystemSettings: jest.fn(),
   } satisfies Services;
   registerServices(services);

@@ -56,6 +56,9 @@ export function createBrowserServices(): Services {
     DatePicker,
     push,
     screenCapture,
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),
   };
 }

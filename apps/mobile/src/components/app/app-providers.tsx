@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useTheme } from '../../hooks/use-theme';
 import { queryClient } from '../../services/api/query-client';
+import { getServices } from '../../services/registry';
 import { useSettingsStore } from '../../stores/settings-store';
 import { ThemeProvider } from '../ui';
 
@@ -30,6 +31,11 @@ function SystemTheme({ children }: PropsWithChildren): ReactNode {
 
 export function AppProviders({ children }: PropsWithChildren): ReactNode {
   const appearance = useSettingsStore((settings) => settings.appearance);
+
+  useEffect(
+    () => getServices().setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance],
+  );
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>

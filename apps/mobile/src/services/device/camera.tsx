@@ -9,7 +9,8 @@ function QrScanner({ onScan, style }: QrScannerProps): ReactElement {
       style={style}
       facing="back"
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-      onBarcodeScanned={(result) => onScan(result.data)}
+      // On Android `data` is ML Kit's display value, which can omit parts of the code. iOS has no `raw`.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
     />
   );
 }

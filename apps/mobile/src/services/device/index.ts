@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { camera } from './camera';
 import { parseConfig, readBuildSettings } from './config';
@@ -30,6 +30,7 @@ export function createDeviceServices(): Services {
     DatePicker,
     push,
     screenCapture: { prevent: preventScreenCaptureAsync, allow: allowScreenCaptureAsync },
+    setColorScheme: Appearance.setColorScheme,
     openSystemSettings: () => Linking.openSettings(),
   };
 }

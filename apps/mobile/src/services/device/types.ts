@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ColorSchemeName, StyleProp, ViewStyle } from 'react-native';
 
 /** Fixed at build time, so that a compromised server cannot change what the app signs. */
 export interface AppConfig {
@@ -159,6 +159,8 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   push: PushService;
   screenCapture: ScreenCapture;
+  /** Themes the keyboard, dialogs and pickers. `unspecified` follows the phone. */
+  setColorScheme(scheme: ColorSchemeName): void;
   /** Opens the app's page in the system settings, where permissions are changed. */
   openSystemSettings(): Promise<void>;
 }
