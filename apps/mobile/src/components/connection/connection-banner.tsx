@@ -52,7 +52,8 @@ export function ConnectionBanner({
       </Notice>
     );
   }
-  if (isServerUnreachable || slowRequestCount > 0) {
+  // A screen without data reports the failure itself, through `QueryFallback`.
+  if ((isServerUnreachable && updatedAt !== 0) || slowRequestCount > 0) {
     return (
       <Notice
         icon="time-outline"

@@ -5,8 +5,8 @@ import { RefreshControl } from 'react-native';
 import { useNetworkTime } from '../../hooks/use-network-time';
 import { useMarkReadMutation, useNotificationsQuery } from '../../hooks/use-notifications';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { getErrorMessage } from '../../services/api/api-error';
-import { EmptyState, ErrorState, SkeletonRows } from '../ui';
+import { QueryFallback } from '../connection/query-fallback';
+import { EmptyState, SkeletonRows } from '../ui';
 import { NotificationCard } from './notification-card';
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -22,22 +22,7 @@ export function NotificationList(): ReactNode {
     if (newestUnreadId) markRead(newestUnreadId);
   }, [newestUnreadId, markRead]);
 
-  if (!query.data) {
-    if (query.isPaused) {
-      return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="Nothing saved yet"
-          message="Your notifications load when you’re back online."
-        />
-      );
-    }
-    return query.isError ? (
-      <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />
-    ) : (
-      <SkeletonRows />
-    );
-  }
+  if (!query.data) return <QueryFallback query={query} skeleton={<SkeletonRows />} />;
   if (query.data.length === 0) {
     return (
       <EmptyState

@@ -5,6 +5,7 @@ import { usePushPermissionQuery } from '../../hooks/use-notifications';
 import { useProfileMutation, useProfileQuery } from '../../hooks/use-profile';
 import { getErrorMessage } from '../../services/api/api-error';
 import { getServices } from '../../services/registry';
+import { QueryFallback } from '../connection/query-fallback';
 import { Notice, RowGroup, SkeletonRows, SwitchRow, Text, type IconName } from '../ui';
 
 const SWITCHES: { name: keyof NotificationPreferences; icon: IconName; title: string; subtitle: string }[] = [
@@ -29,10 +30,11 @@ const SWITCHES: { name: keyof NotificationPreferences; icon: IconName; title: st
 ];
 
 export function NotificationSwitches(): ReactNode {
-  const savedPreferences = useProfileQuery().data?.notificationPreferences;
+  const profileQuery = useProfileQuery();
+  const savedPreferences = profileQuery.data?.notificationPreferences;
   const permission = usePushPermissionQuery().data;
   const update = useProfileMutation();
-  if (!savedPreferences) return <SkeletonRows />;
+  if (!savedPreferences) return <QueryFallback query={profileQuery} skeleton={<SkeletonRows />} />;
   const preferences = {
     ...savedPreferences,
     ...(update.isPending && update.variables.notificationPreferences),
