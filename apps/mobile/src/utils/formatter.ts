@@ -89,6 +89,11 @@ function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions): 
   return (time) => dateFormat.format(new Date(time));
 }
 
+/** A line can break only before "at". */
+function joinDayAndTime(day: string, time: string): string {
+  return `${day.replace(/\s/g, NO_BREAK_SPACE)} at${NO_BREAK_SPACE}${time}`;
+}
+
 function createTimeFormatter(locale: string): TimeFormatter {
   const monthAndDay = { month: 'short', day: 'numeric' } as const;
   const formatMonthAndDay = createDateFormat(locale, monthAndDay);
@@ -103,11 +108,14 @@ function createTimeFormatter(locale: string): TimeFormatter {
     formatShortDate,
     formatTime,
     formatDuration,
-    formatDateTime: (time, now) => `${formatShortDate(time, now)} at ${formatTime(time)}`,
+    formatDateTime: (time, now) => joinDayAndTime(formatShortDate(time, now), formatTime(time)),
     formatDay: (time, now) =>
       findRelativeDayName(time, now) ?? (isSameYear(time, now) ? formatWeekday(time) : formatDate(time)),
     formatRelativeDateTime: (time, now) =>
-      `${findRelativeDayName(time, now)?.toLowerCase() ?? formatShortDate(time, now)} at ${formatTime(time)}`,
+      joinDayAndTime(
+        findRelativeDayName(time, now)?.toLowerCase() ?? formatShortDate(time, now),
+        formatTime(time),
+      ),
   };
 }
 
