@@ -2,7 +2,9 @@ import { createAcceptedAgreement, createDraftAgreement, EURC, getMilestone } fro
 import { getProtectedBadge, getStatusPill, linkToAgreement } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
-import { getButton, getHeading, getText, pressButton } from '../support/phone.ts';
+import { getButton, getHeading, getText, pressButton, setAppState } from '../support/phone.ts';
+
+const QUERY_ATTEMPT_COUNT = 3;
 
 test('acceptance check 6: the second user accepts from the link and sees no protected badge', async ({
   stack,
@@ -28,7 +30,7 @@ test('the creator on the share screen is shown who accepted', async ({ stack, op
 
   await provider.acceptAgreement(agreement);
 
-  await expect(getText(page, provider.email)).toBeVisible();
+  await expect(getText(page, `Check that ${provider.email} is the right person`)).toBeVisible();
   await expect(page.getByLabel(provider.publicKey)).toBeVisible();
 });
 
@@ -75,6 +77,22 @@ test('a refused acceptance shows its message and leaves the Draft on screen', as
   await expect(page.getByRole('alert')).toContainText('accepted');
   await pressButton(page, 'Not now');
   await expect(getStatusPill(page)).toHaveText('Draft');
+});
+
+test('the terms of a link stay on screen when a refresh fails', async ({ stack, openPhone }) => {
+  const { provider, agreement } = await createDraftAgreement(stack);
+  const page = await openPhone({ user: provider, path: `/a/${agreement.shareCode}` });
+  await expect(getButton(page, 'Accept terms')).toBeVisible();
+  let failureCount = 0;
+  await page.route('**/agreements/by-code/*', (route) => route.abort().then(() => failureCount++));
+
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
+  await expect.poll(() => failureCount).toBeGreaterThanOrEqual(QUERY_ATTEMPT_COUNT);
+
+  await pressButton(page, 'Accept terms');
+  await pressButton(page, 'Accept as provider');
+  await expect(getStatusPill(page)).toHaveText('Accepted');
 });
 
 test('a cancelled draft moves from Active to Closed', async ({ stack, openPhone }) => {
@@ -131,6 +149,6 @@ test.describe('availability', () => {
     const page = await openPhone({ user: provider, path: `/a/${agreement.shareCode}` });
 
     await expect(page.getByRole('alert')).toContainText('EURC: Not offered in Mexico.');
-    await expect(getButton(page, 'Accept terms')).toBeHidden();
+    await expect(getButton(page, 'Accept terms')).toBeDisabled();
   });
 });

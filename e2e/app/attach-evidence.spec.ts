@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { createFundedAgreement, createSampleImage, createSamplePdf } from '@tramo/dev-stack';
-import { MAX_EVIDENCE_BYTES } from '@tramo/domain';
+import { addDays, MAX_EVIDENCE_BYTES, UNCITED_RETENTION_DAYS } from '@tramo/domain';
 import sharp from 'sharp';
 import { attachFiles, linkToMilestone, pauseUploads, UPLOAD_URL_PATTERN } from '../support/agreements.ts';
 import { test as base, expect } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
-import { getButton, pressButton } from '../support/phone.ts';
+import { getButton, getText, pressButton } from '../support/phone.ts';
 
 const test = base.extend<{ deliveryForm: Page }>({
   async deliveryForm({ stack, openPhone }, use) {
@@ -45,6 +45,19 @@ test('the note and uploaded files survive a restart', async ({ deliveryForm: pag
 
   await expect(getField(page, 'What did you deliver?')).toHaveValue('The usage guide.');
   await expect(getButton(page, 'Remove guide.pdf')).toBeVisible();
+});
+
+test('a file that was not sent within its retention period must be attached again', async ({
+  stack,
+  deliveryForm: page,
+}) => {
+  await attachFiles(page, 'PDF', [await createSamplePdf()]);
+  await expect(getButton(page, 'Remove guide.pdf')).toBeVisible();
+
+  stack.network.advanceTimeTo(addDays(stack.network.getTime(), UNCITED_RETENTION_DAYS));
+
+  await expect(getText(page, 'Expired before it was sent')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
 });
 
 test('a delivery takes at most 5 files', async ({ deliveryForm: page }) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readBody, type ApiUser } from '@tramo/dev-stack';
+import { createDraftAgreement, readBody, type ApiUser } from '@tramo/dev-stack';
 import type { AgreementPage } from '@tramo/domain/schemas';
 import { fillMilestone, getFutureDay, getStatusPill, submitBasics } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -27,7 +27,7 @@ test('acceptance check 5: milestones of 10 and 15 make a Draft of 25 with a shar
   await pressButton(page, 'New agreement');
   await submitBasics(page, 'Oak counter');
   await fillMilestone(page, { amount: '10', day: getFutureDay(stack, 10) });
-  await pressButton(page, 'Add milestone');
+  await pressButton(page, 'Add another');
   await fillMilestone(page, { title: 'Build', amount: '15', day: getFutureDay(stack, 20) });
 
   await saveAgreement(page);
@@ -97,7 +97,7 @@ test('a deadline before the previous one is refused', async ({ stack, openPhone 
   const page = await openPhone({ user: await stack.createUser(), path: NEW_AGREEMENT_PATH });
   await submitBasics(page, 'Oak counter');
   await fillMilestone(page, { amount: '10', day: getFutureDay(stack, 20) });
-  await pressButton(page, 'Add milestone');
+  await pressButton(page, 'Add another');
   await fillMilestone(page, { amount: '15', day: getFutureDay(stack, 10) });
 
   await pressButton(page, 'Continue');
@@ -109,13 +109,23 @@ test('removing a milestone with text asks first and updates the total', async ({
   const page = await openPhone({ user: await stack.createUser(), path: NEW_AGREEMENT_PATH });
   await submitBasics(page, 'Oak counter');
   await getField(page, 'Amount').fill('10');
-  await pressButton(page, 'Add milestone');
+  await pressButton(page, 'Add another');
   await getField(page, 'Amount').fill('15');
 
   await pressButton(page, 'Remove milestone 2');
   await pressButton(page, 'Discard');
 
   await expect(page.getByRole('group', { name: 'Total · 1 milestone, 10 XLM' })).toBeVisible();
+});
+
+test('a double tap on Add another adds one milestone', async ({ stack, openPhone }) => {
+  const page = await openPhone({ user: await stack.createUser(), path: NEW_AGREEMENT_PATH });
+  await submitBasics(page, 'Oak counter');
+  await getField(page, 'Amount').fill('10');
+
+  await getButton(page, 'Add another').dblclick();
+
+  await expect(page.getByRole('group', { name: 'Total · 2 milestones, 10 XLM' })).toBeVisible();
 });
 
 test('saving again after a lost response creates one agreement', async ({ stack, openPhone }) => {
@@ -134,6 +144,17 @@ test('saving again after a lost response creates one agreement', async ({ stack,
 
   await expect(getHeading(page, 'Share the terms')).toBeVisible();
   expect(await listAgreements(user)).toHaveLength(1);
+});
+
+test('duplicating warns before it replaces an unsaved agreement', async ({ stack, openPhone }) => {
+  const { client, agreement } = await createDraftAgreement(stack);
+  const page = await openPhone({ user: client, path: NEW_AGREEMENT_PATH });
+  await submitBasics(page, 'Oak counter');
+  await page.goto(`/agreement/${agreement.id}`);
+
+  await pressButton(page, 'Duplicate as a new draft');
+
+  await expect(getText(page, 'This replaces the agreement you started writing')).toBeVisible();
 });
 
 test.describe('availability', () => {

@@ -4,7 +4,13 @@ import {
   createSamplePdf,
   getMilestone,
 } from '@tramo/dev-stack';
-import { attachFiles, getStatusPill, linkToMilestone, pauseUploads } from '../support/agreements.ts';
+import {
+  attachFiles,
+  getStatusPill,
+  linkToAgreement,
+  linkToMilestone,
+  pauseUploads,
+} from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { getButton, getText, pressButton } from '../support/phone.ts';
@@ -40,8 +46,8 @@ test('a slow upload does not block a dispute and is attached to the next stateme
 
   await expect(getStatusPill(page)).toHaveText('Disputed');
   resumeUploads();
-  await pressButton(page, /^Part 1/);
-  await pressButton(page, 'Add a statement');
+  await expect(getText(page, '1 file not sent yet')).toBeVisible();
+  await pressButton(page, 'Finish sending');
   await expect(getButton(page, 'Remove brief.pdf')).toBeVisible();
   await expect(getField(page, 'Your statement')).toBeEmpty();
 });
@@ -54,6 +60,36 @@ test('a dispute needs a reason', async ({ stack, openPhone }) => {
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('alert')).toHaveText('Describe what went wrong.');
+});
+
+test('a reason is sent as a statement when the other party opens the dispute first', async ({
+  stack,
+  openPhone,
+}) => {
+  const { client, provider, agreement } = await createDeliveredAgreement(stack);
+  const page = await openPhone(linkToMilestone(client, agreement));
+  await pressButton(page, 'Open dispute');
+  await getField(page, 'What went wrong?').fill('Two colors are missing.');
+
+  await provider.performAction('openDispute', agreement);
+  await pressButton(page, 'Send statement');
+
+  await expect(getText(page, 'Dispute opened by the provider')).toBeVisible();
+  await expect(getText(page, 'Two colors are missing.')).toBeVisible();
+});
+
+test('the agreement asks a party to respond to a dispute until they do', async ({ stack, openPhone }) => {
+  const { provider, agreement } = await createDisputedAgreement(stack);
+  const page = await openPhone(linkToAgreement(provider, agreement));
+
+  await pressButton(page, 'Respond to the dispute');
+  await pressButton(page, 'Add a statement');
+  await getField(page, 'Your statement').fill('All five colors are on page 2.');
+  await pressButton(page, 'Send statement');
+
+  await expect(getText(page, 'An administrator is reviewing')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Record delivery')).toBeVisible();
 });
 
 test('each party sees the other’s statements', async ({ stack, openPhone }) => {

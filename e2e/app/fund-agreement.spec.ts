@@ -1,5 +1,11 @@
-import { createAcceptedAgreement, createFundedAgreement, USDC } from '@tramo/dev-stack';
-import { getProtectedBadge, getStatusPill, linkToAgreement } from '../support/agreements.ts';
+import {
+  createAcceptedAgreement,
+  createDeliveredAgreement,
+  createFundedAgreement,
+  USDC,
+} from '@tramo/dev-stack';
+import { toStroops } from '@tramo/domain';
+import { getProtectedBadge, getStatusPill, linkToAgreement, linkToMilestone } from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getButton, getPhoneLog, getText, pressButton, signTransaction } from '../support/phone.ts';
 import { completeSigning } from '../support/wallet.ts';
@@ -81,6 +87,37 @@ test('the badge is withdrawn when the issuer freezes the contract’s balance', 
   await expect(page.getByRole('alert')).toContainText('The funds are frozen');
   await expect(getStatusPill(page)).toHaveText('Not protected');
   await expect(getProtectedBadge(page)).toBeHidden();
+});
+
+test('a clawback is reported with the remaining balance, and approval is disabled', async ({
+  stack,
+  openPhone,
+}) => {
+  const { client, agreement } = await createDeliveredAgreement(stack, { assetId: USDC });
+  const page = await openPhone(linkToMilestone(client, agreement));
+  await expect(getText(page, '10 USDC is protected')).toBeVisible();
+
+  stack.network.clawback(agreement.contractId!, USDC, toStroops('20'));
+
+  await expect(page.getByRole('alert')).toContainText('leaving 5 of 25 USDC');
+  await expect(getText(page, '10 USDC is protected')).toBeHidden();
+  await expect(getButton(page, 'Approve and release 10 USDC')).toBeDisabled();
+});
+
+test('a provider with an empty wallet is told when the total is too small for sponsorship', async ({
+  stack,
+  openPhone,
+}) => {
+  const provider = await stack.createUser({ xlm: '0' });
+  const { agreement } = await createAcceptedAgreement(stack, {
+    provider,
+    assetId: USDC,
+    milestones: [{ amount: '5' }],
+  });
+
+  const page = await openPhone(linkToAgreement(provider, agreement));
+
+  await expect(getText(page, 'doesn’t qualify for free activation')).toBeVisible();
 });
 
 test('a provider adds the agreement’s asset from its prompt', async ({ stack, openPhone }) => {

@@ -63,7 +63,7 @@ test('delivery, dispute and decision', async ({ stack, openPhone }) => {
   await pressButton(clientPage, 'Back');
 
   await client.performAction('openDispute', agreement, { index, text, files: [darkLogo] });
-  await captureBothRoles('disputed', 'An administrator is reviewing');
+  await captureBothRoles('disputed', 'Dispute opened by');
   await pressButton(providerPage, 'Add a statement');
   await getField(providerPage, 'Your statement').fill('All five colors are on the second page.');
   await captureScene(providerPage, 'statement-form', 'Evidence');

@@ -1,4 +1,4 @@
-import type { Agreement, Evidence, Milestone, Statement } from '@tramo/domain/schemas';
+import type { Agreement, Escrow, Evidence, Milestone, Statement } from '@tramo/domain/schemas';
 import type { TextContext } from '../src/agreements/text-context';
 import { createFormatter } from '../src/utils/formatter';
 
@@ -59,6 +59,16 @@ export function buildMilestone(overrides: Partial<Milestone> = {}): Milestone {
   };
 }
 
+export function buildEscrow(overrides: Partial<Escrow> = {}): Escrow {
+  return {
+    fundedAt: NOW.toISOString(),
+    fundingTxHash: 'f'.repeat(64),
+    balance: '10',
+    problem: null,
+    ...overrides,
+  };
+}
+
 /** A protected agreement, as its client sees it. */
 export function buildAgreement(overrides: Partial<Agreement> = {}): Agreement {
   return {
@@ -78,7 +88,7 @@ export function buildAgreement(overrides: Partial<Agreement> = {}): Agreement {
     reviewDays: 3,
     autoRelease: true,
     contractId: 'C'.padEnd(56, 'A'),
-    escrow: { fundedAt: NOW.toISOString(), fundingTxHash: 'f'.repeat(64), balance: '10', problem: null },
+    escrow: buildEscrow(),
     createdAt: NOW.toISOString(),
     acceptedAt: NOW.toISOString(),
     milestones: [buildMilestone()],

@@ -1,6 +1,7 @@
 import { buildAgreement, buildMilestone, NOW } from '../../test/agreement-fixtures';
 import {
   copyToDraft,
+  describeFirstError,
   EMPTY_DRAFT,
   hasMilestoneError,
   parseDraft,
@@ -40,6 +41,12 @@ describe('parseDraft', () => {
 
 it('does not attribute an error of index 10 to index 1', () => {
   expect(hasMilestoneError({ 'milestones.10.title': 'Required' }, 1)).toBe(false);
+});
+
+it('names the milestone whose deadline passed while the form was open', () => {
+  const { errors } = parseDraft(buildDraft({ deadline: NOW.toISOString() }), 'en-US', NOW);
+
+  expect(describeFirstError(errors)).toBe('Check the deadline of milestone 1.');
 });
 
 describe('copyToDraft', () => {

@@ -68,6 +68,13 @@ export function hasMilestoneError(errors: FieldErrors, milestoneIndex: number): 
   return Object.keys(errors).some((path) => path.startsWith(`milestones.${milestoneIndex}.`));
 }
 
+/** Points to the first invalid field, which can be off screen. Returns undefined if `errors` is empty. */
+export function describeFirstError(errors: FieldErrors): string | undefined {
+  const [path = '', message] = Object.entries(errors)[0] ?? [];
+  const [, index, field] = path.split('.');
+  return field ? `Check the ${field} of milestone ${Number(index) + 1}.` : message;
+}
+
 /** Copies the terms of `agreement`, without the deadlines that have passed. */
 export function copyToDraft(agreement: Agreement, decimalSeparator: string, now: Date): AgreementDraft {
   const { title, assetId, reviewDays, autoRelease } = agreement;

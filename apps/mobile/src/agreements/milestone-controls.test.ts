@@ -1,7 +1,13 @@
 import type { Role } from '@tramo/domain';
 import type { Milestone } from '@tramo/domain/schemas';
-import { buildAgreement, buildMilestone, buildTextContext, NOW } from '../../test/agreement-fixtures';
-import { listMilestoneButtons } from './milestone-controls';
+import {
+  buildAgreement,
+  buildEscrow,
+  buildMilestone,
+  buildTextContext,
+  NOW,
+} from '../../test/agreement-fixtures';
+import { findWaitReason, listMilestoneButtons } from './milestone-controls';
 
 const STATES = {
   pending: {},
@@ -36,6 +42,33 @@ it('disables Record delivery with a reason before funding', () => {
   const buttons = listMilestoneButtons(agreement, buildMilestone(), buildTextContext({ role: 'provider' }));
 
   expect(buttons).toMatchObject([
-    { label: 'Record delivery', disabledReason: expect.stringContaining('deposit') },
+    { label: 'Record delivery', disabledReason: expect.stringContaining('protected') },
   ]);
+});
+
+it('makes Record delivery secondary when a funded agreement is not protected', () => {
+  const agreement = buildAgreement({ viewerRole: 'provider', isProtected: false });
+
+  const buttons = listMilestoneButtons(agreement, buildMilestone(), buildTextContext({ role: 'provider' }));
+
+  expect(buttons).toMatchObject([{ label: 'Record delivery anyway', variant: 'secondary' }]);
+});
+
+describe('findWaitReason', () => {
+  it.each([
+    ['approve', 'frozen', 'Payments and refunds are on hold.'],
+    ['reclaim', 'shortfall', 'Payments and refunds are on hold.'],
+    ['openDispute', 'frozen', null],
+    ['refund', 'unverified', null],
+  ] as const)('answers %s under the problem "%s" with %s', (action, problem, expectedReason) => {
+    const agreement = buildAgreement({ escrow: buildEscrow({ problem }) });
+
+    expect(findWaitReason(agreement, buildMilestone(), action)).toBe(expectedReason);
+  });
+
+  it('does not delay a dispute for another pending action', () => {
+    expect(
+      findWaitReason(buildAgreement(), buildMilestone({ pendingAction: 'refund' }), 'openDispute'),
+    ).toBeNull();
+  });
 });

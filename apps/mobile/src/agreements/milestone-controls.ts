@@ -1,4 +1,10 @@
-import { getMilestoneActions, isAgreementClosed, type MilestoneAction } from '@tramo/domain';
+import {
+  arePayoutsBlocked,
+  getMilestoneActions,
+  isAgreementClosed,
+  type MilestoneAction,
+  type Role,
+} from '@tramo/domain';
 import type { Agreement, Milestone } from '@tramo/domain/schemas';
 import type { ButtonProps } from '../components/ui';
 import type { TextContext } from './text-context';
@@ -13,8 +19,64 @@ export function getPartyActions(agreement: Agreement, milestone: Milestone, now:
   return milestone.dispute?.status === 'Open' ? [...actions, 'addStatement'] : actions;
 }
 
-export interface MilestoneButton extends Pick<ButtonProps, 'label' | 'variant' | 'disabledReason'> {
+const PAYOUT_ACTIONS: PartyAction[] = ['approve', 'release', 'refund', 'reclaim'];
+
+/** Returns why the state of `agreement` or `milestone` delays `action`, or null. */
+export function findWaitReason(
+  { escrow }: Agreement,
+  { pendingAction }: Milestone,
+  action: PartyAction,
+): string | null {
+  if (escrow && arePayoutsBlocked(escrow.problem) && PAYOUT_ACTIONS.includes(action)) {
+    return 'Payments and refunds are on hold.';
+  }
+  // A pending transaction can still fail, so it must not cost a party the deadline of a dispute.
+  const mustWait = action === 'openDispute' ? pendingAction === action : pendingAction !== null;
+  return mustWait ? 'Available once the network confirms the last step.' : null;
+}
+
+/** True while the other party's dispute is open and has no statement by `role`. */
+export function isDisputeUnanswered({ dispute }: Milestone, role: Role): boolean {
+  return (
+    dispute?.status === 'Open' &&
+    dispute.openedBy !== role &&
+    dispute.statements.every(({ authorRole }) => authorRole !== role)
+  );
+}
+
+interface MilestoneButton extends Pick<ButtonProps, 'label' | 'variant' | 'disabledReason'> {
   action: PartyAction;
+}
+
+const DELIVERY_BUTTON: MilestoneButton = { action: 'recordDelivery', label: 'Record delivery' };
+const STATEMENT_BUTTON: MilestoneButton = { action: 'addStatement', label: 'Add a statement' };
+
+function listProviderButtons(agreement: Agreement, milestone: Milestone, amount: string): MilestoneButton[] {
+  return [
+    // The contract's deadlines run on without protection, so finished work can still be recorded.
+    agreement.isProtected
+      ? DELIVERY_BUTTON
+      : { ...DELIVERY_BUTTON, label: 'Record delivery anyway', variant: 'secondary' },
+    STATEMENT_BUTTON,
+    {
+      action: 'release',
+      label: `Claim ${amount}`,
+      variant: milestone.payoutProblem ? 'secondary' : 'primary',
+    },
+  ];
+}
+
+function listClientButtons({ status }: Milestone, amount: string): MilestoneButton[] {
+  return [
+    STATEMENT_BUTTON,
+    { action: 'reclaim', label: `Take back ${amount}` },
+    {
+      action: 'approve',
+      label: status === 'Pending' ? `Pay ${amount} anyway` : `Approve and release ${amount}`,
+      variant: status === 'Delivered' ? 'primary' : 'secondary',
+    },
+    { action: 'openDispute', label: 'Open dispute', variant: 'danger' },
+  ];
 }
 
 /** Returns the footer's buttons, the main one first. A provider's rarer actions are rows in the content. */
@@ -23,26 +85,14 @@ export function listMilestoneButtons(
   milestone: Milestone,
   { format, now, role, assetCode }: TextContext,
 ): MilestoneButton[] {
-  const deliveryButton = { action: 'recordDelivery', label: 'Record delivery' } as const;
   if (role === 'provider' && !agreement.escrow && !isAgreementClosed(agreement.status)) {
-    return [{ ...deliveryButton, disabledReason: 'Available once the client’s deposit is confirmed.' }];
+    return [{ ...DELIVERY_BUTTON, disabledReason: 'Available once the funds are protected.' }];
   }
-
   const amount = format.formatAmount(milestone.amount, assetCode);
-  const statementButton = { action: 'addStatement', label: 'Add a statement' } as const;
-  const buttons: MilestoneButton[] =
+  const buttons =
     role === 'provider'
-      ? [deliveryButton, statementButton, { action: 'release', label: `Claim ${amount}` }]
-      : [
-          statementButton,
-          { action: 'reclaim', label: `Take back ${amount}` },
-          {
-            action: 'approve',
-            label: milestone.status === 'Pending' ? `Pay ${amount} anyway` : `Approve and release ${amount}`,
-            variant: milestone.status === 'Delivered' ? 'primary' : 'secondary',
-          },
-          { action: 'openDispute', label: 'Open dispute', variant: 'danger' },
-        ];
+      ? listProviderButtons(agreement, milestone, amount)
+      : listClientButtons(milestone, amount);
   const actions = getPartyActions(agreement, milestone, now);
   return buttons.filter(({ action }) => actions.includes(action));
 }

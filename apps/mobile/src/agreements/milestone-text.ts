@@ -1,12 +1,14 @@
-import { isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
+import { getOtherRole, isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
 import type { Milestone, PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
-import { TONES, type ColorName } from '../constants/theme';
+import type { IconName } from '../components/ui';
+import { TONES, type ColorName, type Tone } from '../constants/theme';
 import { capitalizeText } from '../utils/text';
+import { isDisputeUnanswered } from './milestone-controls';
 import { describeNextStep, NEXT_STEP_ICONS } from './next-step-text';
 import { describeParty } from './parties';
 import type { TextContext } from './text-context';
 
-export const PENDING_ACTION_TEXTS: Record<MilestoneAction, string> = {
+const PENDING_ACTION_TEXTS: Record<MilestoneAction, string> = {
   recordDelivery: 'Recording the delivery',
   openDispute: 'Opening the dispute',
   approve: 'Releasing the payment',
@@ -51,15 +53,41 @@ export function describeMilestone(
   };
 }
 
-export function describePayoutProblem(problem: PayoutProblem, { role, assetCode }: TextContext): string {
+function describePayoutProblem(problem: PayoutProblem, { role, assetCode }: TextContext): string {
   const wallet = role === 'provider' ? 'your wallet' : 'the provider’s wallet';
   const causes: Record<PayoutProblem, string> = {
     accountMissing: `${wallet} isn’t active on the network`,
     trustlineMissing: `${wallet} can’t receive ${assetCode} until it is added`,
     trustlineFull: `${wallet} has reached its limit for ${assetCode}`,
-    recipientFrozen: `the issuer of ${assetCode} has frozen it in ${wallet}`,
-    escrowFrozen: `the issuer of ${assetCode} has frozen the contract’s balance`,
+    recipientFrozen: `the company behind ${assetCode} has frozen it in ${wallet}`,
+    escrowFrozen: `the company behind ${assetCode} has frozen the deposit`,
     networkFailure: 'the network didn’t accept the payment',
   };
-  return `${capitalizeText(causes[problem])}. The money stays in the contract, and we keep trying.`;
+  return `${capitalizeText(causes[problem])}. The money stays locked, and we keep trying.`;
+}
+
+/** Returns what a funded, unsettled milestone is waiting for. */
+export function describeMilestoneProgress(
+  milestone: Milestone,
+  step: NextStep,
+  context: TextContext,
+): { icon: IconName; tone: Tone; title: string; subtitle: string } {
+  const { pendingAction, payoutProblem } = milestone;
+  if (pendingAction) {
+    const title = PENDING_ACTION_TEXTS[pendingAction];
+    return { icon: 'time-outline', tone: 'warning', title, subtitle: 'Waiting for the network to confirm' };
+  }
+  if (payoutProblem) {
+    const subtitle = describePayoutProblem(payoutProblem, context);
+    return { icon: 'pause', tone: 'warning', title: 'The payment is on hold', subtitle };
+  }
+  if (isDisputeUnanswered(milestone, context.role)) {
+    return {
+      ...NEXT_STEP_ICONS.decide,
+      title: 'Your turn to respond',
+      subtitle: `The ${getOtherRole(context.role)} opened a dispute. An administrator can decide at any time`,
+    };
+  }
+  const { title, detail } = describeNextStep(step, context);
+  return { ...NEXT_STEP_ICONS[step.kind], title, subtitle: detail };
 }

@@ -30,6 +30,7 @@ interface StepValues extends TextContext {
   dueDay: string;
   dueTime: string;
   timeLeft: string;
+  isPastDue: boolean;
 }
 
 const STEP_TEXTS: Record<NextStepKind, (values: StepValues) => NextStepText> = {
@@ -70,20 +71,20 @@ const STEP_TEXTS: Record<NextStepKind, (values: StepValues) => NextStepText> = {
       ? `Releases automatically ${dueTime}`
       : `Released only on approval. Disputes close ${dueTime}`,
   }),
-  reviewLate: ({ isViewerTurn, dueTime }) => ({
+  reviewLate: ({ isViewerTurn, dueTime, isPastDue }) => ({
     summary: isViewerTurn ? 'Waiting for your approval' : 'Waiting for approval',
     title: isViewerTurn ? 'Your approval is overdue' : 'Waiting for the client to approve',
-    detail: `The review period ended, so disputes are closed. From ${dueTime}, an administrator can decide`,
+    detail: `The review period ended, so disputes are closed. ${isPastDue ? 'Now' : `From ${dueTime},`} an administrator can decide`,
   }),
   release: ({ role }) => ({
     summary: 'Payment is due',
     title: 'The payment is due',
     detail: `The review period ended, so disputes are closed. It releases automatically${role === 'provider' ? ', or you can claim it now' : ''}`,
   }),
-  decide: () => ({
+  decide: ({ role }) => ({
     summary: 'With the administrator',
     title: 'An administrator is reviewing',
-    detail: 'The money stays locked until they decide, the client approves or the provider refunds',
+    detail: `The money stays locked until they decide. You can end it sooner by ${role === 'client' ? 'approving' : 'refunding'}`,
   }),
 };
 
@@ -97,5 +98,6 @@ export function describeNextStep(step: NextStep, context: TextContext): NextStep
     dueDay: format.formatShortDate(dueAt, now),
     dueTime: format.formatRelativeDateTime(dueAt, now),
     timeLeft: format.formatDuration(dueAt.getTime() - now.getTime()),
+    isPastDue: dueAt <= now,
   });
 }

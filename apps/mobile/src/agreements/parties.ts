@@ -1,4 +1,4 @@
-import { getOtherRole, type Role } from '@tramo/domain';
+import { getOtherRole, shortenAddress, type Role } from '@tramo/domain';
 import type { Agreement, Party } from '@tramo/domain/schemas';
 
 /** Returns the viewer's role or, for the holder of a Draft's link, the role that accepting would give them. */
@@ -13,7 +13,11 @@ export function getCounterparty(agreement: Agreement): Party | null {
   return agreement[getOtherRole(getViewerSide(agreement))];
 }
 
-/** Sentences name a party by role, because a display name is unverified. */
+export function getPartyName({ displayName, publicKey }: Party): string {
+  return displayName || shortenAddress(publicKey);
+}
+
+/** Rules and events name a party by role, because a display name is unverified. */
 export function describeParty(role: Role, viewerRole: Role): string {
   return role === viewerRole ? 'you' : `the ${role}`;
 }

@@ -35,7 +35,7 @@ export function listReleaseRules({
     {
       icon: 'flag-outline',
       title: 'If you disagree',
-      subtitle: `Either of you can open a dispute within ${reviewPeriod} of a delivery. The money stays locked until an administrator decides or one of you gives way.`,
+      subtitle: `Either of you can open a dispute within ${reviewPeriod} of a delivery. The money stays locked until an administrator decides, or the two of you settle it.`,
     },
     {
       icon: 'alarm-outline',

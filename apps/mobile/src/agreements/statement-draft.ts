@@ -1,12 +1,16 @@
-import { normalizeText, TEXT_RULES } from '@tramo/domain';
+import { addDays, normalizeText, TEXT_RULES, UNCITED_RETENTION_DAYS } from '@tramo/domain';
 import type { Evidence, Statement } from '@tramo/domain/schemas';
 
 export type StatementKind = 'delivery' | 'dispute' | 'statement';
 
+/** A file that is uploaded and not yet cited by a statement. */
+export interface StagedEvidence extends Evidence {
+  uploadedAt: string;
+}
+
 export interface StatementDraft {
   text: string;
-  /** Files that are uploaded and not yet cited by a statement. */
-  evidence: Evidence[];
+  evidence: StagedEvidence[];
 }
 
 export const EMPTY_STATEMENT_DRAFT: StatementDraft = { text: '', evidence: [] };
@@ -17,6 +21,11 @@ export const EMPTY_STATEMENT_DRAFT: StatementDraft = { text: '', evidence: [] };
  */
 export function getDraftKey(kind: StatementKind, milestoneId: string): string {
   return `${kind === 'delivery' ? 'delivery' : 'dispute'}:${milestoneId}`;
+}
+
+/** A draft outlives the server's copy of its files. */
+export function isFileExpired({ uploadedAt }: StagedEvidence, now: Date): boolean {
+  return now >= addDays(uploadedAt, UNCITED_RETENTION_DAYS);
 }
 
 /** Returns `draft` without the text and files that `statements` already contain. */

@@ -5,7 +5,7 @@ import type { StatementKind } from './statement-draft';
 interface StatementFormConfig {
   action: Extract<PartyAction, 'recordDelivery' | 'openDispute' | 'addStatement'>;
   title: string;
-  describePurpose: (terms: { amount: string; reviewPeriod: string; milestoneTitle: string }) => string;
+  describePurpose: (terms: { amount: string; reviewPeriod: string }) => string;
   fieldLabel: string;
   placeholder: string;
   textRule: TextRule;
@@ -19,8 +19,8 @@ export const STATEMENT_FORMS: Record<StatementKind, StatementFormConfig> = {
   delivery: {
     action: 'recordDelivery',
     title: 'Record delivery',
-    describePurpose: ({ reviewPeriod, milestoneTitle }) =>
-      `The client then has ${reviewPeriod} to review “${milestoneTitle}”. You can’t edit this afterwards.`,
+    describePurpose: ({ reviewPeriod }) =>
+      `The client then has ${reviewPeriod} to review it. You can’t edit this afterwards.`,
     fieldLabel: 'What did you deliver?',
     placeholder: 'Describe the work and where to find it',
     textRule: TEXT_RULES.deliveryNote,

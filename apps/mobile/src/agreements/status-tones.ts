@@ -21,11 +21,14 @@ export const MILESTONE_TONES: Record<MilestoneStatus, Tone> = {
   Refunded: 'warning',
 };
 
-/** A funded agreement whose balance the issuer froze or clawed back must not read as "Protected". */
-export function getAgreementBadge({ status, isProtected }: Pick<Agreement, 'status' | 'isProtected'>): {
-  label: string;
-  tone: Tone;
-} {
-  if (isAgreementInEscrow(status) && !isProtected) return { label: 'Not protected', tone: 'danger' };
-  return { label: status, tone: AGREEMENT_TONES[status] };
+type ProtectionState = Pick<Agreement, 'status' | 'isProtected'>;
+
+/** True for a funded agreement whose deposit is frozen, short or unverified. */
+export function hasEscrowProblem({ status, isProtected }: ProtectionState): boolean {
+  return isAgreementInEscrow(status) && !isProtected;
+}
+
+export function getAgreementBadge(agreement: ProtectionState): { label: string; tone: Tone } {
+  if (hasEscrowProblem(agreement)) return { label: 'Not protected', tone: 'danger' };
+  return { label: agreement.status, tone: AGREEMENT_TONES[agreement.status] };
 }

@@ -2,18 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Acceptance, Agreement, AgreementInput, StatementInput } from '@tramo/domain/schemas';
 import { playHaptic } from '../components/ui';
 import { api } from '../services/api/client';
-import { queryClient } from '../services/api/query-client';
-import { getAgreementKey, invalidateDependentQueries } from './use-agreement-queries';
+import { cacheAgreement } from './use-agreement-queries';
 
 function useAgreementMutation<Body = void>(path: string): UseMutationResult<Agreement, Error, Body> {
   return useMutation({
     mutationFn: async (body: Body) => (await api.post<Agreement>(path, body)).data,
     onSuccess: async (agreement) => {
-      const queryKey = getAgreementKey(agreement.id);
-      // A poll that started before the mutation would overwrite its result.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, agreement);
-      invalidateDependentQueries();
+      await cacheAgreement(agreement);
       playHaptic('success');
     },
     onError: () => playHaptic('error'),

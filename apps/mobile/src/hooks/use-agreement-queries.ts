@@ -22,16 +22,29 @@ import { queryClient } from '../services/api/query-client';
 import { useSession } from './use-session';
 
 const SUMMARIES_KEY = ['agreements', 'summaries'];
+const INVITATIONS_KEY = ['agreements', 'invitation'];
 
-export function getAgreementKey(agreementId: string): string[] {
+function getAgreementKey(agreementId: string): string[] {
   return ['agreements', 'detail', agreementId];
 }
 
 /** Invalidates the lists, balances and activity that a change to an agreement affects. */
-export function invalidateDependentQueries(): void {
+function invalidateDependentQueries(): void {
   for (const queryKey of [SUMMARIES_KEY, ['account'], ['activity']]) {
     void queryClient.invalidateQueries({ queryKey });
   }
+}
+
+/** Stores the result of a mutation in every query that shows it. */
+export async function cacheAgreement(agreement: Agreement): Promise<void> {
+  const detailKey = getAgreementKey(agreement.id);
+  // A request that started before the mutation would overwrite its result.
+  await Promise.all([detailKey, INVITATIONS_KEY].map((queryKey) => queryClient.cancelQueries({ queryKey })));
+  queryClient.setQueryData(detailKey, agreement);
+  queryClient.setQueriesData<Agreement>({ queryKey: INVITATIONS_KEY }, (cached) =>
+    cached?.id === agreement.id ? agreement : undefined,
+  );
+  invalidateDependentQueries();
 }
 
 /** Screens stay mounted under the stack; only the focused one polls, and it refetches on regaining focus. */
@@ -58,7 +71,7 @@ export function useAgreementQuery(agreementId: string): UseQueryResult<Agreement
 
 function getInvitationOptions(shareCode: string): FetchQueryOptions<Agreement> {
   return {
-    queryKey: ['agreements', 'invitation', shareCode],
+    queryKey: [...INVITATIONS_KEY, shareCode],
     queryFn: async ({ signal }) =>
       (await api.get<Agreement>(`/agreements/by-code/${encodeURIComponent(shareCode)}`, { signal })).data,
     meta: { persist: false },

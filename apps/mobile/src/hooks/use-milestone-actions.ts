@@ -1,6 +1,6 @@
 import type { Agreement, Milestone } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
-import type { PartyAction } from '../agreements/milestone-controls';
+import { findWaitReason, type PartyAction } from '../agreements/milestone-controls';
 import { getMilestoneRoute } from '../agreements/routes';
 import { useAccountQuery } from './use-account-query';
 import { useOfflineReason } from './use-offline-reason';
@@ -29,10 +29,7 @@ export function useMilestoneActions(agreement: Agreement, milestone: Milestone):
   function getBlockedReason(action: PartyAction): string | null {
     if (offlineReason || action === 'addStatement') return offlineReason;
     if (account?.isActive === false) return 'Activate your wallet first.';
-    // A pending transaction can still fail, so it must not cost a party the deadline of a dispute.
-    const mustWait =
-      action === 'openDispute' ? milestone.pendingAction === action : milestone.pendingAction !== null;
-    return mustWait ? 'Available once the network confirms the last step.' : null;
+    return findWaitReason(agreement, milestone, action);
   }
 
   return { startAction, getBlockedReason };

@@ -3,6 +3,7 @@ import { updateStatementDraft } from '../stores/statement-draft-store';
 import { addUpload, removeUpload, updateUpload, type Upload } from '../stores/upload-store';
 import { getErrorMessage } from './api/api-error';
 import { api } from './api/client';
+import { getNetworkTime } from './api/network-time';
 import { getServices } from './registry';
 
 async function postFile({ id, milestoneId, file, abortController }: Upload): Promise<Evidence> {
@@ -19,7 +20,8 @@ async function postFile({ id, milestoneId, file, abortController }: Upload): Pro
 export async function sendUpload(upload: Upload): Promise<void> {
   updateUpload(upload.id, { progress: 0, error: null });
   try {
-    const uploadedFile = await postFile(upload);
+    const uploadedAt = getNetworkTime().toISOString();
+    const uploadedFile = { ...(await postFile(upload)), uploadedAt };
     updateStatementDraft(upload.draftKey, ({ evidence }) => ({
       evidence: [...evidence.filter(({ id }) => id !== uploadedFile.id), uploadedFile],
     }));

@@ -42,6 +42,9 @@ function pruneDraft(kind: StatementKind, milestone: Milestone, statements: State
 export function pruneStatementDrafts(agreement: Agreement): void {
   for (const milestone of agreement.milestones) {
     pruneDraft('delivery', milestone, milestone.delivery ? [milestone.delivery] : []);
-    pruneDraft('dispute', milestone, milestone.dispute?.statements ?? []);
+    const ownStatements = milestone.dispute?.statements.filter(
+      ({ authorRole }) => authorRole === agreement.viewerRole,
+    );
+    pruneDraft('dispute', milestone, ownStatements ?? []);
   }
 }

@@ -7,6 +7,7 @@ import { Button, Chip, ChipRow, Screen, TextField } from '../../../src/component
 import { useInvitationLookup } from '../../../src/hooks/use-agreement-queries';
 import { useOfflineReason } from '../../../src/hooks/use-offline-reason';
 import { getErrorMessage } from '../../../src/services/api/api-error';
+import { runSystemPrompt } from '../../../src/stores/lock-store';
 
 export default function OpenAgreementScreen(): ReactNode {
   const [linkOrCode, setLinkOrCode] = useState('');
@@ -52,7 +53,7 @@ export default function OpenAgreementScreen(): ReactNode {
         <Chip
           icon="clipboard-outline"
           label="Paste"
-          onPress={async () => changeInput(await getStringAsync())}
+          onPress={async () => changeInput(await runSystemPrompt(getStringAsync))}
         />
         <Chip icon="scan-outline" label="Scan QR code" onPress={() => router.replace('/scan')} />
       </ChipRow>

@@ -1,12 +1,11 @@
-import { getNextStep, shortenAddress, type NextStep } from '@tramo/domain';
+import { shortenAddress } from '@tramo/domain';
 import type { AgreementSummary } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeNextStep } from '../../agreements/next-step-text';
 import { getAgreementRoute } from '../../agreements/routes';
 import { getAgreementBadge } from '../../agreements/status-tones';
-import type { TextContext } from '../../agreements/text-context';
+import { summarizeAgreement } from '../../agreements/summary-text';
 import { SPACING } from '../../constants/theme';
 import { useTextContext } from '../../hooks/use-text-context';
 import { Card, RowContent, StatusPill, Text } from '../ui';
@@ -18,18 +17,11 @@ function describeCounterparty({ counterparty, viewerRole }: AgreementSummary): s
   return `${viewerRole === 'client' ? 'To' : 'From'} ${shortenAddress(counterparty.publicKey)}`;
 }
 
-function describeProgress(agreement: AgreementSummary, step: NextStep | null, context: TextContext): string {
-  if (!step) return `Created ${context.format.formatShortDate(agreement.createdAt, context.now)}`;
-  const isAwaitingDecision = agreement.status === 'Disputed' && step.actor !== context.role;
-  return describeNextStep(isAwaitingDecision ? { ...step, kind: 'decide' } : step, context).summary;
-}
-
 export function AgreementCard({ agreement }: { agreement: AgreementSummary }): ReactNode {
   const context = useTextContext(agreement);
-  const { format, now, role, assetCode } = context;
+  const { format, assetCode } = context;
   const badge = getAgreementBadge(agreement);
-  const step = getNextStep(agreement, role, now);
-  const isViewerTurn = step?.actor === role;
+  const { text, needsAttention } = summarizeAgreement(agreement, context);
 
   return (
     <Card onPress={() => router.navigate(getAgreementRoute(agreement.id))}>
@@ -44,10 +36,10 @@ export function AgreementCard({ agreement }: { agreement: AgreementSummary }): R
       <View style={styles.statusLine}>
         <StatusPill {...badge} />
         <Text
-          variant={isViewerTurn ? 'captionStrong' : 'caption'}
-          color={isViewerTurn ? 'text' : 'secondary'}
+          variant={needsAttention ? 'captionStrong' : 'caption'}
+          color={needsAttention ? 'text' : 'secondary'}
         >
-          {describeProgress(agreement, step, context)}
+          {text}
         </Text>
       </View>
     </Card>

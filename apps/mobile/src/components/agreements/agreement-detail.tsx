@@ -1,7 +1,7 @@
-import { getAssetCode, isAgreementClosed, shortenAddress } from '@tramo/domain';
+import { getAssetCode, isAgreementClosed } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
-import { getCounterparty, getViewerSide } from '../../agreements/parties';
+import { getCounterparty, getPartyName, getViewerSide } from '../../agreements/parties';
 import { getAgreementBadge } from '../../agreements/status-tones';
 import { useFormat } from '../../hooks/use-format';
 import { ConnectionBanner } from '../connection/connection-banner';
@@ -21,8 +21,11 @@ import { Timeline } from './timeline';
 function describePayment(agreement: Agreement, totalText: string): string {
   const counterparty = getCounterparty(agreement);
   const isClient = getViewerSide(agreement) === 'client';
-  if (!counterparty) return `${isClient ? 'You pay' : 'You get'} ${totalText}`;
-  return `${isClient ? 'You pay' : 'From'} ${shortenAddress(counterparty.publicKey)} · ${totalText}`;
+  const payment = `${isClient ? 'You pay' : 'You get'} ${totalText}`;
+  if (isAgreementClosed(agreement.status))
+    return counterparty ? `${totalText} · with ${getPartyName(counterparty)}` : totalText;
+  // The name is last, so that a right-to-left one cannot reorder the amount.
+  return counterparty ? `${payment} ${isClient ? 'to' : 'from'} ${getPartyName(counterparty)}` : payment;
 }
 
 export function AgreementDetail({ agreement, updatedAt, onRefresh }: LoadedAgreement): ReactNode {
@@ -35,9 +38,6 @@ export function AgreementDetail({ agreement, updatedAt, onRefresh }: LoadedAgree
         format.formatAmount(agreement.total, getAssetCode(agreement.assetId)),
       )}
       headerCenter={<StatusPill {...getAgreementBadge(agreement)} />}
-      headerRight={
-        !isAgreementClosed(agreement.status) && <DuplicateButton agreement={agreement} variant="icon" />
-      }
       footer={<AgreementActions agreement={agreement} />}
       onRefresh={onRefresh}
     >
@@ -51,6 +51,7 @@ export function AgreementDetail({ agreement, updatedAt, onRefresh }: LoadedAgree
       <CounterpartySection agreement={agreement} />
       <TermsSection agreement={agreement} />
       <Timeline agreement={agreement} />
+      {!isAgreementClosed(agreement.status) && <DuplicateButton agreement={agreement} variant="link" />}
     </Screen>
   );
 }

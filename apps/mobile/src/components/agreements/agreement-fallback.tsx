@@ -5,11 +5,16 @@ import { RADII, SIZES, TYPOGRAPHY } from '../../constants/theme';
 import { useSession } from '../../hooks/use-session';
 import { ApiError } from '../../services/api/api-error';
 import { ConnectionBanner } from '../connection/connection-banner';
+import { QueryFallback } from '../connection/query-fallback';
 import { SignInRequired } from '../sign-in/sign-in-required';
 import { EmptyState, Screen, Skeleton, SkeletonRows } from '../ui';
-import { QueryFallback } from '../connection/query-fallback';
 
 const REFUSAL_STATUSES: (number | null)[] = [403, 404, 409, 410, 422];
+
+/** True if the server denies the viewer this agreement, as opposed to failing to answer. */
+export function isRefusal(error: Error | null): error is ApiError {
+  return error instanceof ApiError && REFUSAL_STATUSES.includes(error.status);
+}
 
 const SKELETON = (
   <>
@@ -23,7 +28,7 @@ const SKELETON = (
 function FallbackContent({ query }: { query: UseQueryResult }): ReactNode {
   const { isSignedIn } = useSession();
   if (!isSignedIn) return <SignInRequired message="Sign in to see this agreement." />;
-  if (query.error instanceof ApiError && REFUSAL_STATUSES.includes(query.error.status)) {
+  if (isRefusal(query.error)) {
     return (
       <EmptyState
         icon="unlink-outline"
@@ -40,7 +45,7 @@ function FallbackContent({ query }: { query: UseQueryResult }): ReactNode {
 export function AgreementFallback({ query }: { query: UseQueryResult }): ReactNode {
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectionBanner updatedAt={0} />
       <FallbackContent query={query} />
     </Screen>
   );

@@ -7,9 +7,9 @@ import { SPACING } from '../../constants/theme';
 import { useAgreementListQuery } from '../../hooks/use-agreement-queries';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { ConnectionBanner } from '../connection/connection-banner';
+import { QueryFallback } from '../connection/query-fallback';
 import { EmptyState, SkeletonRows } from '../ui';
 import { AgreementCard } from './agreement-card';
-import { QueryFallback } from '../connection/query-fallback';
 
 const EMPTY_STATES: Record<AgreementFilter, ComponentProps<typeof EmptyState>> = {
   active: {

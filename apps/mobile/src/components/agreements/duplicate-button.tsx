@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { copyToDraft, hasDraftText } from '../../agreements/agreement-draft';
 import { useFormat } from '../../hooks/use-format';
 import { getNetworkTime } from '../../services/api/network-time';
-import { updateAgreementDraft, useAgreementDraftStore } from '../../stores/agreement-draft-store';
-import { Button, ConfirmSheet, IconButton, Notice } from '../ui';
+import { replaceAgreementDraft, useAgreementDraftStore } from '../../stores/agreement-draft-store';
+import { Button, ConfirmSheet, Notice } from '../ui';
 
 interface DuplicateButtonProps {
   agreement: Agreement;
-  variant: 'icon' | 'button';
+  variant: 'link' | 'secondary';
 }
 
 export function DuplicateButton({ agreement, variant }: DuplicateButtonProps): ReactNode {
@@ -24,18 +24,18 @@ export function DuplicateButton({ agreement, variant }: DuplicateButtonProps): R
 
   function duplicateAgreement(): void {
     setIsConfirming(false);
-    updateAgreementDraft(copyToDraft(agreement, decimalSeparator, getNetworkTime()));
+    replaceAgreementDraft(copyToDraft(agreement, decimalSeparator, getNetworkTime()));
     router.navigate('/agreement/new');
   }
 
-  const control = {
-    label: 'Duplicate as a new draft',
-    icon: 'duplicate-outline',
-    onPress: openConfirmation,
-  } as const;
   return (
     <>
-      {variant === 'icon' ? <IconButton {...control} /> : <Button {...control} variant="secondary" />}
+      <Button
+        label={agreement.viewerRole ? 'Duplicate as a new draft' : 'Suggest different terms'}
+        icon="duplicate-outline"
+        variant={variant}
+        onPress={openConfirmation}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

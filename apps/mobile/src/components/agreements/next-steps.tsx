@@ -1,18 +1,33 @@
 import { getNextStep, listAgreementSubjects } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
 import { describeNextStep, NEXT_STEP_ICONS } from '../../agreements/next-step-text';
 import { useTextContext } from '../../hooks/use-text-context';
 import { useUnavailableReason } from '../../hooks/use-unavailable-reason';
 import { MilestoneProgress } from '../milestones/milestone-progress';
-import { Card, RowContent } from '../ui';
+import { UnsentFilesNotice } from '../statements/unsent-files-notice';
+import { Card, Notice, RowContent } from '../ui';
 
 /** Answers whose turn it is, and by when. A dispute or a blocked payout is shown beside the next step. */
 export function NextSteps({ agreement }: { agreement: Agreement }): ReactNode {
   const context = useTextContext(agreement);
   const unavailableReason = useUnavailableReason(listAgreementSubjects(agreement));
   const step = getNextStep(agreement, agreement.viewerRole, context.now);
-  if (!step || (agreement.viewerRole === null && unavailableReason)) return null;
+  if (!step) return null;
+
+  if (agreement.viewerRole === null && unavailableReason) {
+    return (
+      <Notice
+        tone="danger"
+        icon="globe-outline"
+        title="You can’t accept this agreement"
+        action={{ label: 'See what is offered', onPress: () => router.navigate('/availability') }}
+      >
+        {unavailableReason} Ask the sender for terms that you can use.
+      </Notice>
+    );
+  }
 
   if (step.milestoneIndex !== null) {
     return agreement.milestones
@@ -21,7 +36,10 @@ export function NextSteps({ agreement }: { agreement: Agreement }): ReactNode {
           index === step.milestoneIndex || status === 'Disputed' || payoutProblem,
       )
       .map((milestone) => (
-        <MilestoneProgress key={milestone.id} agreement={agreement} milestone={milestone} isLink />
+        <Fragment key={milestone.id}>
+          <MilestoneProgress agreement={agreement} milestone={milestone} isLink />
+          <UnsentFilesNotice agreement={agreement} milestone={milestone} />
+        </Fragment>
       ));
   }
 

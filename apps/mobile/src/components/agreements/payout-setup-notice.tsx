@@ -24,8 +24,8 @@ export function PayoutSetupNotice({ agreement, hasAction }: PayoutSetupNoticePro
         action={{ label: 'Show my address', onPress: () => router.navigate('/receive') }}
       >
         {agreement.escrow
-          ? 'Receive some XLM to activate it. Then you can record deliveries and get paid.'
-          : 'If this agreement qualifies, you can activate it for free once the client funds. If the client can’t fund, receive some XLM first.'}
+          ? 'Ask anyone to send you some XLM, the network’s own currency. Then you can record deliveries and get paid.'
+          : 'This agreement doesn’t qualify for free activation. Before funding, ask the client to send you some XLM, the network’s own currency.'}
       </Notice>
     );
   }

@@ -12,18 +12,18 @@ interface ProofSheetProps {
 }
 
 export function ProofSheet({
-  agreement: { assetId, contractId },
+  agreement: { assetId, contractId, isProtected },
   escrow,
   ...sheetProps
 }: ProofSheetProps): ReactNode {
   const format = useFormat();
   const assetCode = getAssetCode(assetId);
   const issuerRisk = getAssetIssuer(assetId)
-    ? ` The issuer of ${assetCode} can freeze it or take it back.`
+    ? ` The company behind ${assetCode} can freeze it or take it back.`
     : '';
 
   return (
-    <Sheet title="Proof of deposit" {...sheetProps}>
+    <Sheet title={isProtected ? 'Proof of deposit' : 'This deposit is not protected'} {...sheetProps}>
       <Text color="secondary">
         This money is held by a contract on the Stellar network, not by Tramo. Anyone can check it.
       </Text>
@@ -45,12 +45,14 @@ export function ProofSheet({
         ) : null}
       </RowGroup>
       <RowGroup>
-        <ListRow
-          icon="checkmark"
-          tone="success"
-          title="What protection covers"
-          subtitle="The contract pays only the client or the provider, and only by the agreed rules."
-        />
+        {isProtected && (
+          <ListRow
+            icon="checkmark"
+            tone="success"
+            title="What protection covers"
+            subtitle="The contract pays only the client or the provider, and only by the agreed rules."
+          />
+        )}
         <ListRow
           icon="close"
           tone="warning"

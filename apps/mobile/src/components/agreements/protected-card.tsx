@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
-  figure: { maxWidth: '100%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,20 +1,11 @@
-import { isFundingExpired, type Role } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
 import { sumMilestonesByOutcome } from '../../agreements/amounts';
+import { describeUnfundedAgreement } from '../../agreements/protection-text';
 import { useTextContext } from '../../hooks/use-text-context';
 import { Card, Notice, RowContent } from '../ui';
 import { EscrowStatus } from './escrow-status';
 import { MilestoneBar } from './milestone-bar';
-
-function describeUnfundedState({ status }: Agreement, role: Role): string {
-  if (status === 'Funding') return 'The deposit is signed, but the network hasn’t confirmed it.';
-  if (status === 'Draft')
-    return 'Sharing or accepting these terms locks no money. The client funds them afterwards.';
-  return role === 'client'
-    ? 'The terms are agreed. Fund the agreement so that work can start.'
-    : 'The terms are agreed, but no money is locked. Don’t start work until it is.';
-}
 
 function CompletedCard({ agreement }: { agreement: Agreement }): ReactNode {
   const { format, assetCode } = useTextContext(agreement);
@@ -37,28 +28,11 @@ function CompletedCard({ agreement }: { agreement: Agreement }): ReactNode {
 
 /** Answers whether the money is protected, in every status. */
 export function ProtectionStatus({ agreement }: { agreement: Agreement }): ReactNode {
-  const { now, role } = useTextContext(agreement);
-  const { status, escrow, events, milestones } = agreement;
-
+  const context = useTextContext(agreement);
+  const { status, escrow } = agreement;
   if (status === 'Completed') return <CompletedCard agreement={agreement} />;
   if (escrow) return <EscrowStatus agreement={agreement} escrow={escrow} />;
-  if (events.some(({ type }) => type === 'cancelled')) {
-    return (
-      <Notice tone="neutral" icon="close-circle-outline" title="This draft was cancelled">
-        It can no longer be accepted. No money moved.
-      </Notice>
-    );
-  }
-  if (status === 'Cancelled' || (status !== 'Funding' && isFundingExpired(milestones, now))) {
-    return (
-      <Notice tone="neutral" icon="time-outline" title="This agreement expired">
-        It wasn’t funded before its first deadline. No money moved.
-      </Notice>
-    );
-  }
-  return (
-    <Notice icon="lock-open-outline" title="Not protected yet">
-      {describeUnfundedState(agreement, role)}
-    </Notice>
-  );
+
+  const { message, ...notice } = describeUnfundedAgreement(agreement, context);
+  return <Notice {...notice}>{message}</Notice>;
 }

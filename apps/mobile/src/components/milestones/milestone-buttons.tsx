@@ -8,11 +8,14 @@ import type { MilestoneProps } from './milestone-loader';
 export function MilestoneButtons({ agreement, milestone }: MilestoneProps): ReactNode {
   const context = useTextContext(agreement);
   const { startAction, getBlockedReason } = useMilestoneActions(agreement, milestone);
-  return listMilestoneButtons(agreement, milestone, context).map(({ action, ...button }, index) => (
+  const buttons = listMilestoneButtons(agreement, milestone, context);
+  const reasons = buttons.map(({ action }) => getBlockedReason(action));
+  return buttons.map(({ action, ...button }, index) => (
     <Button
       key={action}
-      isDisabled={getBlockedReason(action) !== null}
-      disabledReason={index === 0 ? getBlockedReason(action) : null}
+      isDisabled={reasons[index] !== null}
+      // Adjacent buttons share one reason.
+      disabledReason={reasons[index] === reasons[index - 1] ? null : reasons[index]}
       onPress={() => startAction(action)}
       {...button}
     />

@@ -7,6 +7,7 @@ import { PayoutSetupNotice } from '../agreements/payout-setup-notice';
 import { ProtectionStatus } from '../agreements/protection-status';
 import { ReceiptButton } from '../agreements/receipt-button';
 import { ConnectionBanner } from '../connection/connection-banner';
+import { UnsentFilesNotice } from '../statements/unsent-files-notice';
 import { Card, Screen, SectionLabel, StatusPill, Text } from '../ui';
 import { DeliverySection } from './delivery-section';
 import { DisputeSection } from './dispute-section';
@@ -45,15 +46,16 @@ export function MilestoneDetail({ updatedAt, onRefresh, ...milestoneProps }: Loa
         <>
           {!agreement.isProtected && <ProtectionStatus agreement={agreement} />}
           <MilestoneProgress {...milestoneProps} />
+          <UnsentFilesNotice {...milestoneProps} />
           <PayoutSetupNotice agreement={agreement} hasAction />
         </>
       )}
+      <DisputeSection {...milestoneProps} />
       <SectionLabel>Agreed</SectionLabel>
       <Card>
         <Text selectable>{milestone.deliverables}</Text>
       </Card>
       <DeliverySection {...milestoneProps} />
-      <DisputeSection {...milestoneProps} />
       <ProviderOptions {...milestoneProps} />
     </Screen>
   );

@@ -1,39 +1,12 @@
-import { getMilestoneNextStep, toEpochMs, type NextStep } from '@tramo/domain';
-import type { Milestone } from '@tramo/domain/schemas';
+import { getMilestoneNextStep, toEpochMs } from '@tramo/domain';
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
-import { describePayoutProblem, PENDING_ACTION_TEXTS } from '../../agreements/milestone-text';
-import { describeNextStep, NEXT_STEP_ICONS } from '../../agreements/next-step-text';
+import type { ReactNode } from 'react';
+import { describeMilestoneProgress } from '../../agreements/milestone-text';
 import { getMilestoneRoute } from '../../agreements/routes';
-import type { TextContext } from '../../agreements/text-context';
 import { useTextContext } from '../../hooks/use-text-context';
 import { Card, ProgressBar, RowContent } from '../ui';
 import type { MilestoneProps } from './milestone-loader';
-
-function describeProgress(
-  { pendingAction, payoutProblem }: Milestone,
-  step: NextStep,
-  context: TextContext,
-): ComponentProps<typeof RowContent> {
-  if (pendingAction) {
-    return {
-      icon: 'time-outline',
-      tone: 'warning',
-      title: PENDING_ACTION_TEXTS[pendingAction],
-      subtitle: 'Waiting for the network to confirm',
-    };
-  }
-  if (payoutProblem) {
-    return {
-      icon: 'pause',
-      tone: 'warning',
-      title: 'The payment is on hold',
-      subtitle: describePayoutProblem(payoutProblem, context),
-    };
-  }
-  const { title, detail } = describeNextStep(step, context);
-  return { ...NEXT_STEP_ICONS[step.kind], title, subtitle: detail };
-}
+import { ProtectionLine } from './protection-line';
 
 function getElapsedFraction(start: string, end: string, now: Date): number {
   return (now.getTime() - toEpochMs(start)) / (toEpochMs(end) - toEpochMs(start));
@@ -50,7 +23,7 @@ export function MilestoneProgress({
   const step = getMilestoneNextStep(agreement, milestone, context.now);
   if (!step) return null;
 
-  const content = describeProgress(milestone, step, context);
+  const content = describeMilestoneProgress(milestone, step, context);
   if (isLink) {
     return (
       <Card onPress={() => router.navigate(getMilestoneRoute(agreement.id, index))}>
@@ -67,6 +40,9 @@ export function MilestoneProgress({
           progress={getElapsedFraction(deliveredAt, reviewEndsAt, context.now)}
         />
       ) : null}
+      {agreement.isProtected && (
+        <ProtectionLine amountText={context.format.formatAmount(milestone.amount, context.assetCode)} />
+      )}
     </Card>
   );
 }

@@ -1,9 +1,14 @@
 import { getAssetCode, TEXT_RULES } from '@tramo/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { EMPTY_DRAFT, hasDraftText } from '../../agreements/agreement-draft';
 import type { DraftForm } from '../../hooks/use-draft-form';
-import { updateAgreementDraft, useAgreementDraftStore } from '../../stores/agreement-draft-store';
+import {
+  replaceAgreementDraft,
+  updateAgreementDraft,
+  useAgreementDraftStore,
+} from '../../stores/agreement-draft-store';
 import { formatCount } from '../../utils/text';
 import { AssetIcon, Button, ListRow, Notice, RowGroup, SectionLabel, TextField } from '../ui';
 import { DiscardButton } from './discard-button';
@@ -22,6 +27,7 @@ export function BasicsStep({ draft, errors, availability }: DraftForm): ReactNod
   function submitStep(): void {
     setAreErrorsVisible(Boolean(errors.title));
     if (errors.title) return;
+    Keyboard.dismiss();
     updateAgreementDraft({ assetId: draft.assetId });
     router.navigate('/agreement/new/milestones');
   }
@@ -37,7 +43,7 @@ export function BasicsStep({ draft, errors, availability }: DraftForm): ReactNod
             label="Discard this agreement"
             variant="fill"
             hasText
-            onDiscard={() => updateAgreementDraft(EMPTY_DRAFT)}
+            onDiscard={() => replaceAgreementDraft(EMPTY_DRAFT)}
           />
         )
       }

@@ -25,7 +25,7 @@ export function DraftLoader({ children }: { children: (form: DraftForm) => React
 
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectionBanner updatedAt={0} />
       {renderFallback()}
     </Screen>
   );

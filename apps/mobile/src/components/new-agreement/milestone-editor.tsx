@@ -1,8 +1,9 @@
-import { getAssetCode, TEXT_RULES, type FieldErrors } from '@tramo/domain';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { getAssetCode, TEXT_RULES, toStroops, type FieldErrors } from '@tramo/domain';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { hasMilestoneText, type MilestoneDraft, type OfferedDraft } from '../../agreements/agreement-draft';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useFiatEstimate } from '../../hooks/use-fiat-estimate';
 import { updateAgreementDraft } from '../../stores/agreement-draft-store';
 import { Card, IconCircle, RowContent, Text, TextField } from '../ui';
 import { DeadlineField } from './deadline-field';
@@ -12,6 +13,8 @@ interface MilestoneEditorProps {
   draft: OfferedDraft;
   milestone: MilestoneDraft;
   index: number;
+  /** The parsed value of `milestone.amountText`; "0" if it is invalid. */
+  amount: string;
   errors: FieldErrors;
   now: Date;
   onRemove: () => void;
@@ -21,10 +24,13 @@ export function MilestoneEditor({
   draft,
   milestone,
   index,
+  amount,
   errors,
   now,
   onRemove,
 }: MilestoneEditorProps): ReactNode {
+  const deliverablesRef = useRef<TextInput>(null);
+  const fiatEstimate = useFiatEstimate()({ assetId: draft.assetId, amount: toStroops(amount) });
   const getError = (field: string): string | undefined => errors[`milestones.${index}.${field}`];
 
   function updateMilestone(changes: Partial<MilestoneDraft>): void {
@@ -61,9 +67,12 @@ export function MilestoneEditor({
           onChangeText={(title) => updateMilestone({ title })}
           error={getError('title')}
           characterLimit={TEXT_RULES.milestoneTitle.maxLength}
-          returnKeyType="done"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => deliverablesRef.current?.focus()}
         />
         <TextField
+          ref={deliverablesRef}
           isInset
           multiline
           style={styles.deliverables}
@@ -83,6 +92,7 @@ export function MilestoneEditor({
           value={milestone.amountText}
           onChangeText={(amountText) => updateMilestone({ amountText })}
           error={getError('amount')}
+          hint={fiatEstimate && amount !== '0' ? `≈ ${fiatEstimate}` : undefined}
           trailing={
             <Text variant="rowTitle" color="secondary" style={styles.assetCode}>
               {getAssetCode(draft.assetId)}
@@ -102,7 +112,7 @@ export function MilestoneEditor({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.xs },
+  fields: { gap: SPACING.sm },
   deliverables: { minHeight: SIZES.compactTextArea },
   assetCode: { paddingRight: SPACING.md },
 });

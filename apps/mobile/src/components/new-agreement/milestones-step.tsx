@@ -2,12 +2,18 @@ import { getAssetCode, MAX_MILESTONE_COUNT } from '@tramo/domain';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { EMPTY_MILESTONE, hasMilestoneError, type MilestoneDraft } from '../../agreements/agreement-draft';
+import {
+  describeFirstError,
+  EMPTY_MILESTONE,
+  hasMilestoneError,
+  hasMilestoneText,
+  type MilestoneDraft,
+} from '../../agreements/agreement-draft';
 import { SIZES } from '../../constants/theme';
 import type { DraftForm } from '../../hooks/use-draft-form';
 import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { updateAgreementDraft } from '../../stores/agreement-draft-store';
-import { Button, FieldMessage } from '../ui';
+import { Button, ButtonRow, FieldMessage } from '../ui';
 import { DraftStep } from './draft-step';
 import { DraftTotal } from './draft-total';
 import { MilestoneEditor } from './milestone-editor';
@@ -21,13 +27,15 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
   const revealedIndexRef = useRef(openIndex);
   const { milestones } = draft;
   const assetCode = getAssetCode(draft.assetId);
+  const isFull = milestones.length >= MAX_MILESTONE_COUNT;
   const invalidIndex = milestones.findIndex((_, index) => hasMilestoneError(errors, index));
-  const stepError =
-    invalidIndex === -1 ? errors.milestones : `Check milestone ${invalidIndex + 1} to continue.`;
+  const stepError = describeFirstError(errors);
 
   function addMilestone(): void {
-    updateAgreementDraft({ milestones: [...milestones, EMPTY_MILESTONE] });
-    setOpenIndex(milestones.length);
+    // An added milestone that is still blank is reused, so that a double tap adds only one.
+    const blankIndex = milestones.findIndex((milestone, index) => index > 0 && !hasMilestoneText(milestone));
+    if (blankIndex === -1) updateAgreementDraft({ milestones: [...milestones, EMPTY_MILESTONE] });
+    setOpenIndex(blankIndex === -1 ? milestones.length : blankIndex);
     setAreErrorsVisible(false);
   }
 
@@ -50,6 +58,7 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
   }
 
   function renderMilestone(milestone: MilestoneDraft, index: number): ReactNode {
+    const amount = input.milestones[index]?.amount ?? '0';
     if (index === openIndex) {
       return (
         <View key={index} onLayout={scrollToEditor}>
@@ -57,6 +66,7 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
             draft={draft}
             milestone={milestone}
             index={index}
+            amount={amount}
             errors={areErrorsVisible ? errors : {}}
             now={now}
             onRemove={removeOpenMilestone}
@@ -69,7 +79,7 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
         key={index}
         milestone={milestone}
         index={index}
-        amount={input.milestones[index]?.amount ?? '0'}
+        amount={amount}
         assetCode={assetCode}
         hasError={hasMilestoneError(errors, index)}
         onPress={() => setOpenIndex(index)}
@@ -82,7 +92,10 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
       {areErrorsVisible && stepError ? <FieldMessage error={stepError} /> : null}
       <View>
         {!isKeyboardVisible && <DraftTotal milestones={input.milestones} assetCode={assetCode} />}
-        <Button label="Continue" onPress={submitStep} />
+        <ButtonRow>
+          <Button label="Add another" variant="secondary" isDisabled={isFull} onPress={addMilestone} />
+          <Button label="Continue" onPress={submitStep} />
+        </ButtonRow>
       </View>
     </>
   );
@@ -96,17 +109,7 @@ export function MilestonesStep({ draft, input, errors, now }: DraftForm): ReactN
       footer={footer}
     >
       {milestones.map(renderMilestone)}
-      <Button
-        label="Add milestone"
-        icon="add"
-        variant="secondary"
-        disabledReason={
-          milestones.length >= MAX_MILESTONE_COUNT
-            ? `An agreement has at most ${MAX_MILESTONE_COUNT} milestones.`
-            : null
-        }
-        onPress={addMilestone}
-      />
+      {isFull && <FieldMessage hint={`An agreement has at most ${MAX_MILESTONE_COUNT} milestones.`} />}
     </DraftStep>
   );
 }

@@ -1,38 +1,36 @@
-import { calculateTotal, getAssetCode } from '@tramo/domain';
 import type { Agreement } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EMPTY_DRAFT } from '../../agreements/agreement-draft';
+import { describeFirstError, EMPTY_DRAFT } from '../../agreements/agreement-draft';
 import { getAgreementRoute } from '../../agreements/routes';
 import { useCreateAgreementMutation } from '../../hooks/use-agreement-mutations';
 import type { DraftForm } from '../../hooks/use-draft-form';
-import { useFormat } from '../../hooks/use-format';
 import { useOfflineReason } from '../../hooks/use-offline-reason';
 import { getErrorMessage } from '../../services/api/api-error';
-import { reserveAgreementId, updateAgreementDraft } from '../../stores/agreement-draft-store';
-import { formatCount } from '../../utils/text';
-import { OperatorFeeRow } from '../agreements/operator-fee-row';
+import {
+  replaceAgreementDraft,
+  reserveAgreementId,
+  updateAgreementDraft,
+} from '../../stores/agreement-draft-store';
 import { RELEASE_RULES_TITLE, ReleaseRules } from '../agreements/release-rules';
 import { ConnectionBanner } from '../connection/connection-banner';
-import { Button, KeyValueRow, ListRow, Notice, RowGroup, SectionLabel, SwitchRow } from '../ui';
+import { Button, ListRow, Notice, RowGroup, SectionLabel, SwitchRow } from '../ui';
 import { DraftStep } from './draft-step';
+import { DraftSummary } from './draft-summary';
 import { ReviewDaysRow } from './review-days-row';
 
 function openShareScreen(agreement: Agreement): void {
   router.dismissAll();
   router.navigate(`${getAgreementRoute(agreement.id)}/share`);
-  updateAgreementDraft(EMPTY_DRAFT);
+  replaceAgreementDraft(EMPTY_DRAFT);
 }
 
 export function ReviewStep({ draft, input, errors, availability }: DraftForm): ReactNode {
-  const format = useFormat();
   const offlineReason = useOfflineReason();
   const creation = useCreateAgreementMutation();
   const { role, reviewDays, autoRelease } = draft;
-  const assetCode = getAssetCode(draft.assetId);
-  const total = calculateTotal(input.milestones);
   // The earlier steps were valid, but a deadline can pass while this one is open.
-  const [termsError] = Object.values(errors);
+  const termsError = describeFirstError(errors);
 
   const footer = (
     <>
@@ -42,7 +40,7 @@ export function ReviewStep({ draft, input, errors, availability }: DraftForm): R
         isLoading={creation.isPending}
         disabledReason={offlineReason ?? (creation.isSuccess ? null : termsError)}
         onPress={() =>
-          creation.mutate({ ...input, id: reserveAgreementId() }, { onSuccess: openShareScreen })
+          creation.mutate({ ...input, id: reserveAgreementId(input) }, { onSuccess: openShareScreen })
         }
       />
     </>
@@ -52,7 +50,7 @@ export function ReviewStep({ draft, input, errors, availability }: DraftForm): R
     <DraftStep
       step={3}
       title="Set the review"
-      subtitle="How long the client has to approve or dispute each delivery."
+      subtitle={`How long ${role === 'client' ? 'you have' : 'the client has'} to approve or dispute each delivery.`}
       footer={footer}
     >
       <ConnectionBanner />
@@ -77,20 +75,7 @@ export function ReviewStep({ draft, input, errors, availability }: DraftForm): R
         )}
       </RowGroup>
       <SectionLabel>Summary</SectionLabel>
-      <RowGroup>
-        <KeyValueRow
-          isEmphasized
-          label="Total"
-          value={format.formatAmount(total, assetCode)}
-          caption={formatCount(input.milestones.length, 'milestone')}
-        />
-        <OperatorFeeRow
-          total={total}
-          feeRate={availability.config.operatorFeeRate}
-          assetCode={assetCode}
-          role={role}
-        />
-      </RowGroup>
+      <DraftSummary input={input} feeRate={availability.config.operatorFeeRate} />
       <SectionLabel>{RELEASE_RULES_TITLE}</SectionLabel>
       <ReleaseRules role={role} reviewDays={reviewDays} autoRelease={autoRelease} />
     </DraftStep>

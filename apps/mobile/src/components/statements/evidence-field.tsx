@@ -6,17 +6,8 @@ import { removeStagedEvidence, startUpload } from '../../services/evidence-uploa
 import { pickEvidence } from '../../services/pick-evidence';
 import { useStatementDraft } from '../../stores/statement-draft-store';
 import { useUploads } from '../../stores/upload-store';
-import {
-  Chip,
-  ChipRow,
-  FieldMessage,
-  IconButton,
-  ListRow,
-  RowGroup,
-  SectionLabel,
-  type IconName,
-} from '../ui';
-import { getFileIcon } from './file-types';
+import { Chip, ChipRow, FieldMessage, RowGroup, SectionLabel, type IconName } from '../ui';
+import { StagedFileRow } from './staged-file-row';
 import { UploadRow } from './upload-row';
 
 const SOURCES: { source: EvidenceSource; label: string; icon: IconName }[] = [
@@ -29,9 +20,10 @@ interface EvidenceFieldProps {
   milestoneId: string;
   draftKey: string;
   maxFileCount: number;
+  now: Date;
 }
 
-export function EvidenceField({ milestoneId, draftKey, maxFileCount }: EvidenceFieldProps): ReactNode {
+export function EvidenceField({ milestoneId, draftKey, maxFileCount, now }: EvidenceFieldProps): ReactNode {
   const { formatFileSize } = useFormat();
   const { evidence } = useStatementDraft(draftKey);
   const uploads = useUploads(draftKey);
@@ -55,21 +47,12 @@ export function EvidenceField({ milestoneId, draftKey, maxFileCount }: EvidenceF
       </SectionLabel>
       {fileCount > 0 && (
         <RowGroup>
-          {evidence.map(({ id, fileName, mime, sizeBytes }) => (
-            <ListRow
-              key={id}
-              icon={getFileIcon(mime)}
-              tone="accent"
-              title={fileName}
-              subtitle={formatFileSize(sizeBytes)}
-              trailing={
-                <IconButton
-                  icon="close"
-                  variant="inset"
-                  label={`Remove ${fileName}`}
-                  onPress={() => removeStagedEvidence(draftKey, id)}
-                />
-              }
+          {evidence.map((file) => (
+            <StagedFileRow
+              key={file.id}
+              file={file}
+              now={now}
+              onRemove={() => removeStagedEvidence(draftKey, file.id)}
             />
           ))}
           {uploads.map((upload) => (

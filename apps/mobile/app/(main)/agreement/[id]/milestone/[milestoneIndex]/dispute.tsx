@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { MilestoneLoader } from '../../../../../../src/components/milestones/milestone-loader';
-import { StatementForm } from '../../../../../../src/components/statements/statement-form';
+import { DisputeForm } from '../../../../../../src/components/statements/dispute-form';
 
 export default function OpenDisputeScreen(): ReactNode {
-  return <MilestoneLoader>{(loaded) => <StatementForm kind="dispute" {...loaded} />}</MilestoneLoader>;
+  return <MilestoneLoader>{(loaded) => <DisputeForm {...loaded} />}</MilestoneLoader>;
 }
