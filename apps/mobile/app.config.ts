@@ -72,6 +72,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION, configureAndroidBackup: true }],
     ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'agreements' }],
     './plugins/with-recents-cover',
+    './plugins/with-system-keyboard',
     'expo-font',
     // The interface is in English, so it must not be mirrored on a right-to-left phone.
     ['expo-localization', { supportsRTL: false }],
