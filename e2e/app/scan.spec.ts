@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { createDraftAgreement } from '@tramo/dev-stack';
 import { expect, test } from '../support/fixtures.ts';
 import {
@@ -8,7 +9,7 @@ import {
   setAppState,
   setControls,
 } from '../support/phone.ts';
-import { createRandomAddress, getAddressField, getMemoField } from '../support/wallet.ts';
+import { createRandomAddress, enterRecipient, getAddressField, getMemoField } from '../support/wallet.ts';
 
 test('a scanned address starts a payment', async ({ stack, openPhone }) => {
   const page = await openPhone({ user: await stack.createUser() });
@@ -44,6 +45,21 @@ test('a scan does not inherit the memo of an abandoned payment', async ({ stack,
   await setControls(page, { scannedCode: createRandomAddress() });
 
   await expect(getButton(page, 'Add memo')).toBeVisible();
+});
+
+test('a slow check of the previous address does not interrupt a scan', async ({ stack, openPhone }) => {
+  const page = await openPhone({ user: await stack.createUser() });
+  const address = createRandomAddress();
+  const heldRoutes: Route[] = [];
+  await page.route('**/destinations/*', (route) => heldRoutes.push(route));
+  await enterRecipient(page, createRandomAddress());
+  await pressButton(page, 'Scan');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+
+  await Promise.all([page.waitForResponse('**/destinations/*'), heldRoutes[0]!.continue()]);
+  await setControls(page, { scannedCode: address });
+
+  await expect(getAddressField(page)).toHaveValue(address);
 });
 
 test('the camera is off while the app is locked', async ({ stack, openPhone }) => {

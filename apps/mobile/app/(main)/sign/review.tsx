@@ -1,5 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ReviewScreen } from '../../../src/components/signing/review-screen';
 import { useSigningStore } from '../../../src/stores/signing-store';
@@ -7,8 +7,6 @@ import { useSigningStore } from '../../../src/stores/signing-store';
 export default function ReviewRoute(): ReactNode {
   // Read once, so that a later request cannot replace the one that this screen displays.
   const [request] = useState(() => useSigningStore.getState().request);
-  // A link to this route must not reopen a request that was already signed.
-  useEffect(() => () => useSigningStore.setState({ request: null }), []);
   if (!request) return <Redirect href="/home" />;
   return (
     <>

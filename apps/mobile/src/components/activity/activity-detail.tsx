@@ -64,7 +64,7 @@ export function ActivityDetail({ item }: { item: ActivityItem }): ReactNode {
   return (
     <>
       <View style={styles.summary}>
-        <IconCircle size="hero" icon={icon} tone={tone === 'neutral' ? 'accent' : tone} />
+        <IconCircle icon={icon} tone={tone === 'neutral' ? 'accent' : tone} />
         <Amount text={sign + formatAmount(item.amount)} unit={code} color={amountColor} />
         <StatusPill
           label={isPending ? 'Waiting for confirmation' : 'Confirmed'}

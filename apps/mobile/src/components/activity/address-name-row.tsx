@@ -22,7 +22,7 @@ export function AddressNameRow({ address }: { address: string }): ReactNode {
         icon={savedName ? 'person-outline' : 'add'}
         tone="accent"
         title={savedName ?? 'Add a name'}
-        subtitle={savedName ? 'Change the name' : 'To recognize them next time'}
+        subtitle={savedName ? 'Change the name' : 'Only you see it'}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Who is this?">

@@ -9,6 +9,7 @@ import {
   SEND_ACTION,
   SEND_REQUEST,
 } from '../../../test/wallet-fixtures';
+import { api } from '../../services/api/client';
 import { queryClient } from '../../services/api/query-client';
 import { unlockKeypair } from '../../services/vault/unlock';
 import { useSubmissionStore } from '../../stores/submission-store';
@@ -54,6 +55,17 @@ it('signs through the screen reader’s activate action', async () => {
   await activateSlider();
 
   expect(useSubmissionStore.getState().submission?.hash).toBe(prepared.hash);
+});
+
+it('disables the slider while the quote is being replaced', async () => {
+  stubApi({ '/tx/prepare': prepared });
+  renderReview();
+  await screen.findByText('You pay 5.05002 XLM in total');
+  jest.spyOn(api, 'post').mockReturnValueOnce(new Promise(() => undefined));
+
+  act(() => void queryClient.invalidateQueries());
+
+  await waitFor(() => expect(getSlider()).toBeDisabled());
 });
 
 it('does not sign an expired quote, and replaces it without being asked', async () => {
