@@ -1,4 +1,4 @@
-import { getAssetCode, NATIVE_ASSET_ID, toDecimal } from '@tramo/domain';
+import { formatAmount, getAssetCode, NATIVE_ASSET_ID } from '@tramo/domain';
 import { type AccountHolding, getSpendableXlm } from '../../accounts/holding.ts';
 import { ApiException } from '../../common/api.exception.ts';
 import type { AccountState } from '../../stellar/ledger-entries.ts';
@@ -37,15 +37,15 @@ export function assertSufficientBalance(
   const available = holding?.available ?? 0n;
   if (!isNative && available < amount) {
     throw createBalanceError(
-      `This needs ${toDecimal(amount)} ${code} with fees, and you have ${toDecimal(available)} available.`,
+      `You need ${formatAmount(amount - available, 'en-US')} more ${code}, with fees.`,
     );
   }
   const requiredXlm = xlmAmount + (isNative ? amount : 0n);
   const spendableXlm = getSpendableXlm(account);
   if (spendableXlm < requiredXlm) {
-    const purpose = isNative && amount > 0n ? 'with fees' : 'for the network';
+    const purpose = isNative && amount > 0n ? ', with fees' : ' for the network';
     throw createBalanceError(
-      `This needs at least ${toDecimal(requiredXlm)} XLM ${purpose}, and you have ${toDecimal(spendableXlm)} above the reserve.`,
+      `You need at least ${formatAmount(requiredXlm - spendableXlm, 'en-US')} more XLM${purpose}. Reserved XLM can’t be spent.`,
     );
   }
 }
