@@ -19,7 +19,7 @@ import {
 import { captureScreen } from '../support/capture.ts';
 import { test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
-import { getText, pressButton } from '../support/phone.ts';
+import { pressButton } from '../support/phone.ts';
 import { CAFE_TERMS, captureScene, captureScrolledScene, createParties } from './agreement-scenes.ts';
 
 test('list', async ({ stack, openPhone }) => {
