@@ -34,5 +34,5 @@ export function ActionButton({ icon, label, isPrimary, ...touchableProps }: Acti
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, flexShrink: 1, minWidth: SIZES.slider, alignItems: 'center', gap: SPACING.sm },
-  wideAction: { flexBasis: '40%', marginBottom: SPACING.sm },
+  wideAction: { flexBasis: '40%' },
 });
