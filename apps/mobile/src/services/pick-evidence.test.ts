@@ -6,7 +6,12 @@ import { pickEvidence } from './pick-evidence';
 function stubPicker(names: string[], sizeBytes: number, convertedSizeBytes = 1000) {
   const services = registerFakeServices();
   services.filePicker.pick.mockResolvedValue(
-    names.map((name) => ({ uri: name, name, mimeType: 'image/jpeg', sizeBytes })),
+    names.map((name) => ({
+      uri: name,
+      name,
+      mimeType: name.endsWith('.png') ? 'image/png' : 'image/jpeg',
+      sizeBytes,
+    })),
   );
   services.filePicker.compressImage.mockResolvedValue({ uri: 'converted', sizeBytes: convertedSizeBytes });
   return services;
@@ -18,6 +23,23 @@ it.each(['IMG_1.jpg', 'IMG_1.HEIC'])('re-encodes %s whatever its name says', asy
   const { files } = await pickEvidence('photos', 5);
 
   expect(files).toEqual([{ uri: 'converted', name: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: 1000 }]);
+});
+
+it('keeps a PNG in a format with transparency', async () => {
+  stubPicker(['logo.png'], 500);
+
+  expect((await pickEvidence('photos', 5)).files).toMatchObject([
+    { name: 'logo.png', mimeType: 'image/png' },
+  ]);
+});
+
+it('converts a PNG to JPEG when it is still too large after resizing', async () => {
+  const oversizedPng = { uri: 'png', sizeBytes: MAX_EVIDENCE_BYTES + 1 };
+  stubPicker(['wall.png'], 500).filePicker.compressImage.mockResolvedValueOnce(oversizedPng);
+
+  expect((await pickEvidence('photos', 5)).files).toMatchObject([
+    { name: 'wall.jpg', mimeType: 'image/jpeg' },
+  ]);
 });
 
 it('refuses a photo that grows past the limit when converted', async () => {

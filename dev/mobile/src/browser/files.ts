@@ -23,13 +23,13 @@ export const filePicker: FilePicker = {
     });
   },
 
-  async compressImage(image, maxDimension) {
+  async compressImage(image, maxDimension, format) {
     const bitmap = await createImageBitmap(await fetchBlob(image.uri));
     const scale = Math.min(1, maxDimension / Math.max(bitmap.width, bitmap.height));
     const canvas = new OffscreenCanvas(Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
-    return { uri: URL.createObjectURL(jpeg), sizeBytes: jpeg.size };
+    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: 0.8 });
+    return { uri: URL.createObjectURL(blob), sizeBytes: blob.size };
   },
 };
 

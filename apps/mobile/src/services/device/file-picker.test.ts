@@ -30,13 +30,16 @@ it.each([
 ])('fits a %i × %i image without enlarging it', async (width, height, expectedCalls) => {
   Object.assign(mockImage, { width, height });
 
-  await filePicker.compressImage(PHOTO, 2048);
+  await filePicker.compressImage(PHOTO, 2048, 'jpeg');
 
   expect(mockContext.resize.mock.calls).toEqual(expectedCalls);
 });
 
 it('reports the size of the JPEG, not of the original', async () => {
-  expect(await filePicker.compressImage(PHOTO, 2048)).toEqual({ uri: 'file:///out.jpg', sizeBytes: 900 });
+  expect(await filePicker.compressImage(PHOTO, 2048, 'jpeg')).toEqual({
+    uri: 'file:///out.jpg',
+    sizeBytes: 900,
+  });
   expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 

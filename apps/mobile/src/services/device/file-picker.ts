@@ -6,6 +6,7 @@ import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerResult } fr
 import type { FilePicker, PickedFile } from './types';
 
 const JPEG_QUALITY = 0.8;
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 function listImages(result: ImagePickerResult): PickedFile[] {
   return (result.assets ?? []).map(({ uri, fileName, mimeType }) => ({
@@ -35,14 +36,14 @@ export const filePicker: FilePicker = {
     );
   },
 
-  async compressImage(image, maxDimension) {
+  async compressImage(image, maxDimension, format) {
     const context = ImageManipulator.manipulate(image.uri);
     const original = await context.renderAsync();
     if (Math.max(original.width, original.height) > maxDimension) {
       context.resize(original.width >= original.height ? { width: maxDimension } : { height: maxDimension });
     }
     const resized = await context.renderAsync();
-    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const { uri } = await resized.saveAsync({ format: SAVE_FORMATS[format], compress: JPEG_QUALITY });
     // A decoded 48-megapixel photo holds about 190 MB of native memory until it is released.
     [original, resized, context].forEach((sharedObject) => sharedObject.release());
     return { uri, sizeBytes: new File(uri).size };

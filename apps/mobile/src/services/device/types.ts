@@ -72,11 +72,17 @@ export interface PickedFile extends LocalFile {
 
 export type EvidenceSource = 'camera' | 'photos' | 'pdf';
 
+export type ImageFormat = 'jpeg' | 'png';
+
 export interface FilePicker {
   /** Resolves to an empty array if the picker is cancelled. */
   pick(source: EvidenceSource, maxCount: number): Promise<PickedFile[]>;
-  /** Decodes `image` by its content, scales it to fit `maxDimension` pixels and encodes it as JPEG. */
-  compressImage(image: LocalFile, maxDimension: number): Promise<{ uri: string; sizeBytes: number }>;
+  /** Decodes `image` by its content, scales it to fit `maxDimension` pixels and encodes it as `format`. */
+  compressImage(
+    image: LocalFile,
+    maxDimension: number,
+    format: ImageFormat,
+  ): Promise<{ uri: string; sizeBytes: number }>;
 }
 
 export interface DownloadRequest extends Omit<LocalFile, 'uri'> {
