@@ -59,6 +59,16 @@ describe('the list', () => {
     ]);
   });
 
+  it('keeps the largest amount exact', async () => {
+    const amount = '922337203685.4775807';
+
+    const { client } = await createDraftAgreement(stack, { milestones: [{ amount }] });
+
+    expect((await getPage(client, 'active')).items).toMatchObject([
+      { total: amount, milestones: [{ amount }] },
+    ]);
+  });
+
   it('moves a cancelled agreement from Active to Closed', async () => {
     const { client, agreement } = await createDraftAgreement(stack);
 

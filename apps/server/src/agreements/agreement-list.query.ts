@@ -9,27 +9,27 @@ export const PAGE_SIZE = 20;
 /** Amounts are in stroops. */
 export interface SummaryRow extends Pick<
   AgreementEntity,
-  'id' | 'sequence' | 'title' | 'status' | 'creatorRole' | 'assetId' | 'autoRelease' | 'escrowProblem'
+  'id' | 'title' | 'status' | 'creatorRole' | 'assetId' | 'autoRelease' | 'escrowProblem'
 > {
+  sequence: number;
   createdAt: string;
   total: string;
   viewerRole: Role;
   counterpartyKey: string | null;
   counterpartyName: string | null;
-  milestones: {
-    id: string;
-    amount: string;
-    status: StoredMilestoneStatus;
-    deadline: string;
-    reviewEndsAt: string | null;
-  }[];
+  milestones: [
+    amount: string,
+    status: StoredMilestoneStatus,
+    deadline: string,
+    reviewEndsAt: string | null,
+  ][];
   pendingActions: PendingAction[];
 }
 
-const MILESTONES_SQL = selectJsonArray(`
-  SELECT id, amount::text, status, ${selectIsoTime('deadline')} AS deadline,
-    ${selectIsoTime('review_ends_at')} AS "reviewEndsAt"
-  FROM milestones WHERE agreement_id = a.id ORDER BY index`);
+// Milestones are half of the list's cost, and tuples are cheaper than objects to build and to parse.
+const MILESTONES_SQL = `to_json(ARRAY(
+  SELECT ARRAY[amount::text, status, ${selectIsoTime('deadline')}, ${selectIsoTime('review_ends_at')}]
+  FROM milestones WHERE agreement_id = a.id ORDER BY index))`;
 
 /**
  * Parameters: the viewer's key, and the exclusive upper bound of `sequence`.
@@ -41,9 +41,9 @@ function buildListSql(statusPredicate: string, limit: number | 'ALL' = PAGE_SIZE
       '${role}' AS viewer_role, ${otherRole}_pub_key AS counterparty_key
     FROM agreements WHERE ${role}_pub_key = $1 AND sequence < $2 AND ${statusPredicate}
     ORDER BY sequence DESC LIMIT ${limit}`;
-  return `
-    SELECT a.id, a.sequence, a.title, a.status, a.creator_role AS "creatorRole", a.asset_id AS "assetId", a.total,
-      a.auto_release AS "autoRelease", a.escrow_problem AS "escrowProblem",
+  const rowsSql = `
+    SELECT a.id, a.sequence, a.title, a.status, a.creator_role AS "creatorRole", a.asset_id AS "assetId",
+      a.total::text, a.auto_release AS "autoRelease", a.escrow_problem AS "escrowProblem",
       ${selectIsoTime('a.created_at')} AS "createdAt",
       a.viewer_role AS "viewerRole", a.counterparty_key AS "counterpartyKey",
       (SELECT display_name FROM profiles WHERE public_key = a.counterparty_key) AS "counterpartyName",
@@ -51,6 +51,8 @@ function buildListSql(statusPredicate: string, limit: number | 'ALL' = PAGE_SIZE
       ${PENDING_ACTIONS_SQL} AS "pendingActions"
     FROM ((${selectAs('client', 'provider')}) UNION ALL (${selectAs('provider', 'client')})) a
     ORDER BY a.sequence DESC LIMIT ${limit}`;
+  // One JSON value takes Node less time to parse than the same rows field by field.
+  return `SELECT ${selectJsonArray(rowsSql)} AS rows`;
 }
 
 export const OPEN_LIST_QUERY: PreparedQuery = { name: 'open-agreements', text: buildListSql(IS_OPEN_SQL) };

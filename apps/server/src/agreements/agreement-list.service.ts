@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { calculateTotal, getNextStep, isAwaitingRole, isMilestoneSettled, toDecimal } from '@tramo/domain';
 import type {
+  AgreementFilter,
   AgreementListQuery,
   AgreementOverview,
   AgreementPage,
@@ -23,10 +24,12 @@ const OVERVIEW_AWAITING_COUNT = 3;
 const MAX_SEQUENCE = Number.MAX_SAFE_INTEGER;
 const cursorSchema = z.tuple([z.int()]);
 
-interface ListEntry {
-  sequence: number;
-  summary: AgreementSummary;
-}
+const QUERIES_BY_FILTER: Record<AgreementFilter, PreparedQuery> = {
+  active: OPEN_LIST_QUERY,
+  closed: CLOSED_LIST_QUERY,
+  // "Awaiting me" is a domain rule that depends on network time, so it is applied after the query.
+  awaiting: ALL_OPEN_QUERY,
+};
 
 @Injectable()
 export class AgreementListService {
@@ -37,20 +40,15 @@ export class AgreementListService {
 
   async listAgreements(publicKey: string, { filter, cursor }: AgreementListQuery): Promise<AgreementPage> {
     const [upperBound] = decodeCursor(cursor, cursorSchema) ?? [MAX_SEQUENCE];
-    const query = filter === 'closed' ? CLOSED_LIST_QUERY : OPEN_LIST_QUERY;
-
-    // "Awaiting me" depends on network time, so the domain's rule filters the open agreements here.
-    const entries: ListEntry[] = [];
-    for await (const batch of this.readBatches(query, publicKey, upperBound)) {
-      entries.push(...batch.filter(({ summary }) => filter !== 'awaiting' || this.isAwaitingViewer(summary)));
-      if (entries.length > PAGE_SIZE) break;
-    }
-    const { items, nextCursor } = buildPage(entries, PAGE_SIZE, ({ sequence }) => [sequence]);
-    return { items: items.map(({ summary }) => summary), nextCursor };
+    const rows = await this.findSummaryRows(QUERIES_BY_FILTER[filter], publicKey, upperBound);
+    const matchingRows =
+      filter === 'awaiting' ? rows.filter((row) => this.isAwaitingViewer(toAgreementSummary(row))) : rows;
+    const { items, nextCursor } = buildPage(matchingRows, PAGE_SIZE, ({ sequence }) => [sequence]);
+    return { items: items.map(toAgreementSummary), nextCursor };
   }
 
   async getOverview(publicKey: string): Promise<AgreementOverview> {
-    const rows = await this.queries.findRows<SummaryRow>(ALL_OPEN_QUERY, [publicKey, MAX_SEQUENCE]);
+    const rows = await this.findSummaryRows(ALL_OPEN_QUERY, publicKey, MAX_SEQUENCE);
     const openAgreements = rows.map(toAgreementSummary);
     const protectedAgreements = openAgreements.filter(({ isProtected }) => isProtected);
     const awaiting = openAgreements
@@ -64,18 +62,13 @@ export class AgreementListService {
     };
   }
 
-  private async *readBatches(
+  private async findSummaryRows(
     query: PreparedQuery,
     publicKey: string,
-    firstUpperBound: number,
-  ): AsyncGenerator<ListEntry[]> {
-    let upperBound: number | undefined = firstUpperBound;
-    while (upperBound !== undefined) {
-      const rows: SummaryRow[] = await this.queries.findRows(query, [publicKey, upperBound]);
-      const batch = rows.map((row) => ({ sequence: Number(row.sequence), summary: toAgreementSummary(row) }));
-      yield batch;
-      upperBound = batch[PAGE_SIZE]?.sequence;
-    }
+    upperBound: number,
+  ): Promise<SummaryRow[]> {
+    const [result] = await this.queries.findRows<{ rows: SummaryRow[] }>(query, [publicKey, upperBound]);
+    return result?.rows ?? [];
   }
 
   private isAwaitingViewer(summary: AgreementSummary): boolean {

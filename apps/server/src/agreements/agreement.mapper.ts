@@ -45,11 +45,11 @@ export function toAgreementSummary(row: SummaryRow): AgreementSummary {
     total: toDecimal(BigInt(row.total)),
     autoRelease: row.autoRelease,
     createdAt: row.createdAt,
-    milestones: row.milestones.map((milestone) => ({
-      amount: toDecimal(BigInt(milestone.amount)),
-      status: deriveMilestoneStatus(milestone, row.pendingActions),
-      deadline: milestone.deadline,
-      reviewEndsAt: milestone.reviewEndsAt,
+    milestones: row.milestones.map(([amount, status, deadline, reviewEndsAt], index) => ({
+      amount: toDecimal(BigInt(amount)),
+      status: deriveMilestoneStatus({ index, status }, row.pendingActions),
+      deadline,
+      reviewEndsAt,
     })),
   };
 }

@@ -11,18 +11,17 @@ import { IS_IN_PROGRESS_SQL } from '../transactions/transaction.entity.ts';
 
 /** A submitted transaction that the indexer has not applied yet. */
 export type PendingAction =
-  { type: 'fund'; milestoneId: null } | { type: MilestoneAction; milestoneId: string };
+  { type: 'fund'; milestoneIndex: null } | { type: MilestoneAction; milestoneIndex: number };
 
 interface StoredMilestone {
-  id: string;
+  index: number;
   status: StoredMilestoneStatus;
 }
 
 /** Selects the PendingAction array of the agreement aliased as `a`. */
-export const PENDING_ACTIONS_SQL = selectJsonArray(
-  `
-  SELECT type, milestone_id AS "milestoneId" FROM transactions WHERE agreement_id = a.id AND ${IS_IN_PROGRESS_SQL}`,
-);
+export const PENDING_ACTIONS_SQL = selectJsonArray(`
+  SELECT type, (SELECT index FROM milestones WHERE id = milestone_id) AS "milestoneIndex"
+  FROM transactions WHERE agreement_id = a.id AND ${IS_IN_PROGRESS_SQL}`);
 
 export function deriveAgreementStatus(
   status: StoredAgreementStatus,
@@ -36,7 +35,7 @@ export function findPendingAction(
   actions: PendingAction[],
 ): MilestoneAction | null {
   if (isMilestoneSettled(milestone.status)) return null;
-  const action = actions.find(({ milestoneId }) => milestoneId === milestone.id);
+  const action = actions.find(({ milestoneIndex }) => milestoneIndex === milestone.index);
   return action && action.type !== 'fund' ? action.type : null;
 }
 

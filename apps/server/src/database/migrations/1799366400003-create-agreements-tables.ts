@@ -58,7 +58,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
       );
       -- Covers the agreement list, which then reads no milestone rows.
       CREATE UNIQUE INDEX milestones_agreement_idx ON milestones (agreement_id, index)
-        INCLUDE (id, amount, status, deadline, review_ends_at);
+        INCLUDE (amount, status, deadline, review_ends_at);
       CREATE INDEX milestones_pending_idx ON milestones (deadline) WHERE status = 'Pending';
       CREATE INDEX milestones_delivered_idx ON milestones (review_ends_at) WHERE status = 'Delivered';
 
