@@ -38,6 +38,10 @@ export function requestCode(page: Page, stack: TestStack) {
 /** Opens `path` under /console and signs in as the first administrator. */
 export async function openConsole(page: Page, stack: TestStack, path = '') {
   await page.goto(`${stack.apiUrl}/console${path}`);
+  await signIn(page, stack);
+}
+
+export async function signIn(page: Page, stack: TestStack) {
   await page.getByLabel('Email').fill(ADMIN_EMAILS[0]);
   await page.getByLabel('6-digit code').fill(await requestCode(page, stack));
   await clickButton(page, 'Sign in');

@@ -18,6 +18,7 @@ import {
   openConsole,
   requestCode,
   reviewDecision,
+  signIn,
 } from './console-page.ts';
 
 test.afterEach(({ stack }) => stack.network.resumeLedgers());
@@ -131,6 +132,17 @@ test('an administrator who is a party gets no decision form', async ({ page, sta
 
   await expect(page.getByText('You are a party to this case')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('an unsaved note survives an expired session', async ({ page, stack }) => {
+  const { agreement } = await createDisputedAgreement(stack);
+  await openConsole(page, stack, `/disputes/open/${getMilestone(agreement).id}`);
+  await page.getByLabel('Note to both parties').fill(DECISION_NOTE);
+
+  await stack.database.query(`UPDATE sessions SET expires_at = now() WHERE kind = 'admin'`);
+  await signIn(page, stack);
+
+  await expect(page.getByLabel('Note to both parties')).toHaveValue(DECISION_NOTE);
 });
 
 test('leaving a case asks before it discards the note', async ({ page, stack }) => {

@@ -14,13 +14,16 @@ import {
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard.tsx';
 import { DecisionDialog } from './decision-dialog.tsx';
 import styles from './decision-form.module.css';
+import { useDraftRecovery } from './use-draft-recovery.ts';
 
 export function DecisionForm({ detail }: { detail: CaseDetail }): ReactNode {
   const failedDecision = detail.decision;
-  const { control, formState, handleSubmit, register } = useForm<DecisionDraft>({
+  const form = useForm<DecisionDraft>({
     resolver: zodResolver(decisionDraftSchema),
     defaultValues: { outcome: failedDecision?.outcome, note: failedDecision?.note ?? '' },
   });
+  useDraftRecovery(detail.milestone.id, form);
+  const { control, formState, handleSubmit, register } = form;
   const outcome = useWatch({ control, name: 'outcome' });
   const [draft, setDraft] = useState<DecisionDraft | null>(null);
 
