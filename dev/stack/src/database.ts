@@ -4,7 +4,7 @@ import pg from 'pg';
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://tramo:tramo@127.0.0.1:5432/postgres';
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export class DatabaseConnectionError extends Error {
+class DatabaseConnectionError extends Error {
   constructor(cause: NodeJS.ErrnoException) {
     super(
       `Cannot connect to PostgreSQL: ${cause.message || cause.code}.\n` +

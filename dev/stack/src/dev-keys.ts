@@ -22,7 +22,7 @@ export const XLM = NATIVE_ASSET_ID;
 export const USDC = `USDC:${DEV_KEYS.issuer.publicKey()}`;
 export const EURC = `EURC:${DEV_KEYS.issuer.publicKey()}`;
 
-export const ESCROW_WASM_PATH = resolveProjectPath('contracts/escrow/escrow.wasm');
+const ESCROW_WASM_PATH = resolveProjectPath('contracts/escrow/escrow.wasm');
 export const ESCROW_WASM = readFileSync(ESCROW_WASM_PATH);
 
 export const NETWORK_SETTINGS: NetworkSettings = {

@@ -6,7 +6,7 @@ export const MAX_MILESTONE_COUNT = 20;
 export const MIN_REVIEW_DAYS = 1;
 export const MAX_REVIEW_DAYS = 30;
 /** An undelivered milestone stays locked until its deadline, so a mistyped year must not pass. */
-export const MAX_DEADLINE_YEARS = 5;
+const MAX_DEADLINE_YEARS = 5;
 
 /** User-facing errors by field path, such as "milestones.1.deadline". Empty when the input is valid. */
 export type FieldErrors = Record<string, string>;
@@ -33,7 +33,7 @@ export function getLatestDeadline(now: Instant): Date {
 }
 
 /** Several milestones may share a deadline, because a deadline is a whole day. */
-export function findDeadlineError(
+function findDeadlineError(
   deadline: Instant,
   previousDeadline: Instant | undefined,
   now: Instant,

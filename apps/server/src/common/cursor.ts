@@ -8,7 +8,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const cursorTimeSchema = z.iso.datetime().pipe(z.coerce.date<string>().min(new Date(0)));
+const cursorTimeSchema = z.iso.datetime().pipe(z.coerce.date<string>().min(new Date(0)));
 
 /** For `ORDER BY <time>, <uuid>`. */
 export const timeAndIdCursorSchema = z.tuple([cursorTimeSchema, z.guid()]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amountSchema, assetIdSchema, publicKeySchema } from './common.ts';
 
-export const balanceSchema = z.object({
+const balanceSchema = z.object({
   assetId: assetIdSchema,
   balance: amountSchema,
   /** The minimum balance, for XLM, plus selling liabilities. */

@@ -40,7 +40,7 @@ export const assetStatusSchema = z.object({
 });
 export type AssetStatus = z.infer<typeof assetStatusSchema>;
 
-export const availabilitySubjectSchema = z.union(
+const availabilitySubjectSchema = z.union(
   [z.strictObject({ assetId: assetIdSchema }), z.strictObject({ feature: z.enum(FEATURES) })],
   `Name one assetId, or one feature of: ${FEATURES.join(', ')}.`,
 );

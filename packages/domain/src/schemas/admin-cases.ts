@@ -24,11 +24,11 @@ export const caseQuerySchema = searchQuerySchema.extend({
 export type CaseQuery = z.infer<typeof caseQuerySchema>;
 export type CaseQueue = CaseQuery['queue'];
 
-export const outcomeSchema = z.enum(['Release', 'Refund'], 'Choose Release or Refund.');
+const outcomeSchema = z.enum(['Release', 'Refund'], 'Choose Release or Refund.');
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 /** A case is a milestone that was disputed, or whose review is overdue. */
-export const caseSummarySchema = z.object({
+const caseSummarySchema = z.object({
   milestoneId: idSchema,
   milestoneIndex: z.int(),
   milestoneTitle: z.string(),
@@ -58,7 +58,7 @@ export type DecisionDraft = z.infer<typeof decisionDraftSchema>;
 export const decisionInputSchema = decisionDraftSchema.extend({ code: oneTimeCodeSchema });
 export type DecisionInput = z.infer<typeof decisionInputSchema>;
 
-export const decisionSchema = z.object({
+const decisionSchema = z.object({
   /** Differs between attempts. */
   id: z.string(),
   outcome: outcomeSchema,

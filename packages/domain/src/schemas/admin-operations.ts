@@ -13,7 +13,7 @@ import { payoutProblemSchema } from './milestone.ts';
 export const adminSessionSchema = z.object({ email: z.string() });
 export type AdminSession = z.infer<typeof adminSessionSchema>;
 
-export const auditActionSchema = z.enum([
+const auditActionSchema = z.enum([
   'session.created',
   'session.revoked',
   'decision.codeRequested',
@@ -36,7 +36,7 @@ const auditValuesSchema = z.record(
 );
 export type AuditValues = z.infer<typeof auditValuesSchema>;
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.string(),
   /** An administrator's email, or "operator-api" for a request with OPERATOR_API_TOKEN. */
   actor: z.string(),
@@ -53,7 +53,7 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 export const auditPageSchema = createPageSchema(auditEntrySchema);
 export type AuditPage = z.infer<typeof auditPageSchema>;
 
-export const failingPayoutSchema = z.object({
+const failingPayoutSchema = z.object({
   milestoneId: idSchema,
   milestoneIndex: z.int(),
   agreementTitle: z.string(),
@@ -64,7 +64,7 @@ export const failingPayoutSchema = z.object({
 });
 export type FailingPayout = z.infer<typeof failingPayoutSchema>;
 
-export const networkHealthSchema = z.object({
+const networkHealthSchema = z.object({
   latestLedger: z.int(),
   indexerLagLedgers: z.int(),
   /** XLM above the reserve. */

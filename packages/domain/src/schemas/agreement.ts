@@ -42,7 +42,7 @@ export type AgreementInput = z.infer<typeof agreementInputSchema>;
 export const acceptanceSchema = z.object({ shareCode: z.string() });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
 
-export const partySchema = z.object({
+const partySchema = z.object({
   publicKey: publicKeySchema,
   displayName: z.string().nullable(),
   /** The verified email; null until the agreement is accepted. */
@@ -50,7 +50,7 @@ export const partySchema = z.object({
 });
 export type Party = z.infer<typeof partySchema>;
 
-export const agreementEventTypeSchema = z.enum([
+const agreementEventTypeSchema = z.enum([
   'created',
   'accepted',
   'cancelled',
@@ -68,7 +68,7 @@ export const agreementEventTypeSchema = z.enum([
 ]);
 export type AgreementEventType = z.infer<typeof agreementEventTypeSchema>;
 
-export const agreementEventSchema = z.object({
+const agreementEventSchema = z.object({
   id: z.string(),
   type: agreementEventTypeSchema,
   actorRole: roleSchema.nullable(),
@@ -78,7 +78,7 @@ export const agreementEventSchema = z.object({
 });
 export type AgreementEvent = z.infer<typeof agreementEventSchema>;
 
-export const escrowSchema = z.object({
+const escrowSchema = z.object({
   fundedAt: instantSchema,
   /** null for an unverified deposit. */
   fundingTxHash: hashSchema.nullable(),
@@ -118,7 +118,7 @@ export const agreementSchema = z.object({
 });
 export type Agreement = z.infer<typeof agreementSchema>;
 
-export const agreementSummarySchema = agreementSchema
+const agreementSummarySchema = agreementSchema
   .pick({
     id: true,
     title: true,

@@ -35,8 +35,7 @@ export const assetSchema = availabilityRuleSchema.extend({
 });
 export type Asset = z.infer<typeof assetSchema>;
 
-export const featureRuleSchema = availabilityRuleSchema.extend({ feature: z.enum(FEATURES) });
-export type FeatureRule = z.infer<typeof featureRuleSchema>;
+const featureRuleSchema = availabilityRuleSchema.extend({ feature: z.enum(FEATURES) });
 
 export const partnerAssetSchema = z.object({
   assetId: assetIdSchema,

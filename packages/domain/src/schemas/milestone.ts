@@ -18,7 +18,7 @@ export const evidenceSchema = z.object({
 export type Evidence = z.infer<typeof evidenceSchema>;
 
 /** Text with files: a delivery note, a dispute's reason, or a later statement in a dispute. */
-export const statementSchema = z.object({
+const statementSchema = z.object({
   id: idSchema,
   authorRole: z.enum(ROLES),
   text: z.string(),
@@ -27,10 +27,10 @@ export const statementSchema = z.object({
 });
 export type Statement = z.infer<typeof statementSchema>;
 
-export const disputeStatusSchema = z.enum(['Open', 'ResolvedRelease', 'ResolvedRefund']);
+const disputeStatusSchema = z.enum(['Open', 'ResolvedRelease', 'ResolvedRefund']);
 export type DisputeStatus = z.infer<typeof disputeStatusSchema>;
 
-export const disputeSchema = z.object({
+const disputeSchema = z.object({
   id: idSchema,
   status: disputeStatusSchema,
   /** null when an administrator decided an overdue review that neither party disputed. */
@@ -58,7 +58,7 @@ export const payoutProblemSchema = z.enum([
 export type PayoutProblem = z.infer<typeof payoutProblemSchema>;
 
 const milestoneActionSchema = z.enum(MILESTONE_ACTIONS);
-export const settlementActionSchema = milestoneActionSchema.exclude(['recordDelivery', 'openDispute']);
+const settlementActionSchema = milestoneActionSchema.exclude(['recordDelivery', 'openDispute']);
 export type SettlementAction = z.infer<typeof settlementActionSchema>;
 
 export const milestoneSchema = z.object({

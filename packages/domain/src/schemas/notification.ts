@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, instantSchema } from './common.ts';
 
-export const notificationTypeSchema = z.enum([
+const notificationTypeSchema = z.enum([
   'accepted',
   'funded',
   'protectionLost',

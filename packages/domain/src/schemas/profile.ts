@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TEXT_RULES } from '../text.ts';
 import { countrySchema, createTextSchema, currencySchema, idSchema, publicKeySchema } from './common.ts';
 
-export const notificationPreferencesSchema = z.object({
+const notificationPreferencesSchema = z.object({
   /** Alerts on the phone. */
   alerts: z.boolean(),
   /** Emails about agreement events. A delivery that can auto-release is emailed regardless. */

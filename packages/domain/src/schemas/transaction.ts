@@ -10,7 +10,7 @@ import {
 } from './common.ts';
 
 /** Checks the shape only; @tramo/stellar checks the 28-byte and uint64 limits. */
-export const memoSchema = z.object({ type: z.enum(['text', 'id']), value: z.string().min(1).max(100) });
+const memoSchema = z.object({ type: z.enum(['text', 'id']), value: z.string().min(1).max(100) });
 export type Memo = z.infer<typeof memoSchema>;
 
 export const sendIntentSchema = z.object({
@@ -34,7 +34,7 @@ export const intentSchema = z.discriminatedUnion('type', [
 ]);
 export type Intent = z.infer<typeof intentSchema>;
 
-export const feeQuoteSchema = z.object({
+const feeQuoteSchema = z.object({
   /** The maximum that the user pays, in XLM; "0" when the operator pays. */
   networkFee: amountSchema,
   operatorFeePct: feeRateSchema,
@@ -58,7 +58,7 @@ export const sendQuoteSchema = feeQuoteSchema.extend({
 export type SendQuote = z.infer<typeof sendQuoteSchema>;
 
 /** The network parameters that the app combines with the operations that it builds itself. */
-export const transactionParametersSchema = z.object({
+const transactionParametersSchema = z.object({
   /** The user's account, except for `activate`, whose source is a channel account. */
   source: publicKeySchema,
   sequence: z.string(),
