@@ -94,7 +94,7 @@ describe('the CSV export', () => {
 
     expect(headers).toMatchObject({
       'content-type': 'text/csv; charset=utf-8',
-      'content-disposition': 'attachment; filename="tramo-activity.csv"',
+      'content-disposition': 'attachment; filename=tramo-activity.csv',
     });
     expect(data.toString()).toMatch(/^\uFEFF"Date \(UTC\)",.*,"Transaction hash"\r\n$/);
   });
