@@ -75,7 +75,9 @@ describe('uploading', () => {
   it('refuses a truncated PDF', async () => {
     const pdf = await createSamplePdf();
 
-    expect((await postFile(new File([pdf.slice(0, pdf.size / 2)], pdf.name))).data.code).toBe('damaged_pdf');
+    expect((await postFile(new File([pdf.slice(0, Math.floor(pdf.size / 2))], pdf.name))).data.code).toBe(
+      'damaged_pdf',
+    );
   });
 
   it('scales a rotated 50-megapixel camera photo down to 4,000 pixels', async () => {
