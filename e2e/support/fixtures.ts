@@ -29,7 +29,13 @@ function buildLaunchUrl(appUrl: string, { path = '/', user, pin }: PhoneOptions)
   return url.href;
 }
 
-export const test = base.extend<{ openPhone: OpenPhone }, { appUrl: string; stack: TestStack }>({
+interface WorkerFixtures {
+  appUrl: string;
+  serverEnvironment: Record<string, string>;
+  getStackForFile: (file: string) => Promise<TestStack>;
+}
+
+export const test = base.extend<{ stack: TestStack; openPhone: OpenPhone }, WorkerFixtures>({
   appUrl: [
     // Playwright requires a destructured first parameter.
     async ({ browserName: _browserName }, use) => {
@@ -44,14 +50,26 @@ export const test = base.extend<{ openPhone: OpenPhone }, { appUrl: string; stac
     { scope: 'worker' },
   ],
 
-  stack: [
-    async ({ appUrl }, use) => {
-      const stack = await startTestStack({ environment: { CORS_ORIGINS: appUrl } });
-      await use(stack);
-      await stack.stop();
+  serverEnvironment: [{}, { scope: 'worker' }],
+
+  // Tests advance network time and edit rules, and which files share a worker depends on timing.
+  getStackForFile: [
+    async ({ appUrl, serverEnvironment }, use) => {
+      const environment = { CORS_ORIGINS: appUrl, ...serverEnvironment };
+      let current: { file: string; stack: TestStack } | undefined;
+      await use(async (file) => {
+        if (current?.file !== file) {
+          await current?.stack.stop();
+          current = { file, stack: await startTestStack({ environment }) };
+        }
+        return current.stack;
+      });
+      await current?.stack.stop();
     },
-    { scope: 'worker', timeout: 180_000 },
+    { scope: 'worker' },
   ],
+
+  stack: async ({ getStackForFile }, use, { file }) => use(await getStackForFile(file)),
 
   async openPhone({ browser, appUrl, stack }, use) {
     const contexts: BrowserContext[] = [];
