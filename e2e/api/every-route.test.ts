@@ -16,7 +16,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type AccessLevel, type CallerName, CALLERS, REFUSALS, ROUTES } from './support/route-table.ts';
 
 const PATH_PARAMETER = /\{(\w+)\}/g;
-const SESSION_ENDING_ROUTE = /^DELETE .*\/session$|\/sign-out$/;
+const SESSION_ENDING_ROUTE = /^DELETE .*sessions?$|\/sign-out$/;
 
 let stack: TestStack;
 let scenario: Scenario;

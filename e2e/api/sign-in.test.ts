@@ -224,6 +224,19 @@ describe('sessions', () => {
     expect((await http.get('/profile')).status).toBe(401);
   });
 
+  it('revokes the other sessions of the same wallet, and no others', async () => {
+    const lostPhone = await stack.createUser();
+    const newPhone = await stack.createUser({ mnemonic: lostPhone.mnemonic, xlm: '0' });
+    const stranger = await stack.createUser({ email: newPhone.email });
+
+    await readBody(newPhone.http.delete('/auth/other-sessions'));
+
+    const responses = await Promise.all(
+      [lostPhone, newPhone, stranger].map(({ http }) => http.get('/profile')),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([401, 200, 200]);
+  });
+
   it('refuses an expired session', async () => {
     const { http, publicKey } = await stack.createUser();
     await stack.database.query(`UPDATE sessions SET expires_at = 'yesterday' WHERE public_key = $1`, [

@@ -107,6 +107,20 @@ test('signing out keeps the wallet working, and agreements ask for sign-in', asy
   await expect(getHeading(page, 'You’re signed out')).toBeVisible();
 });
 
+test('signing out other phones ends the session of a lost one', async ({ openPhone, stack }) => {
+  const user = await stack.createUser();
+  const lostPhone = await openPhone({ user });
+  const restoredUser = await stack.createUser({ mnemonic: user.mnemonic, xlm: '0' });
+  const newPhone = await openPhone({ user: restoredUser, path: '/settings' });
+
+  await pressButton(newPhone, /^Sign out other phones/);
+  await pressButton(newPhone, 'Yes, sign them out');
+
+  await expect(getText(newPhone, 'Other phones are signed out')).toBeVisible();
+  await lostPhone.reload();
+  await expect(getText(lostPhone, 'Your session ended')).toBeVisible();
+});
+
 test('a wallet cannot be removed with a failed backup check', async ({ openPhone, stack }) => {
   const page = await openPhone({ user: await stack.createUser() });
   await startRemoval(page);

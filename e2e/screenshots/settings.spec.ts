@@ -20,7 +20,8 @@ test('settings', async ({ openPhone, stack }) => {
     { row: /^Auto-lock/, name: 'auto-lock', exit: 'Close' },
     { row: /^Currency/, name: 'currency', exit: 'Back' },
     { row: /^Notifications/, name: 'notifications-denied', exit: 'Back' },
-    { row: /^Sign out/, name: 'sign-out', exit: 'Not now' },
+    { row: /^Sign out other phones/, name: 'other-phones', exit: 'Not now' },
+    { row: 'Sign out', name: 'sign-out', exit: 'Not now' },
   ];
   for (const { row, name, exit } of rows) {
     await pressButton(page, row);

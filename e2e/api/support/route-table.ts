@@ -48,6 +48,8 @@ export const ROUTES: RouteRow[] = [
 
   ['POST /auth/sign-out', 'wallet', 200],
   ['DELETE /auth/session', 'wallet', 204],
+  // The call by `signedOut` comes first and revokes the session of `client`.
+  ['DELETE /auth/other-sessions', 'wallet', 204, { client: 401 }],
   ['GET /profile', 'wallet', 200],
   ['PATCH /profile', 'wallet', 200],
   ['GET /account', 'wallet', 200],

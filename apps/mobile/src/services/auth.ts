@@ -54,3 +54,7 @@ export async function signOut(): Promise<void> {
   getServices().files.clearCache();
   await queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
 }
+
+export async function signOutOtherPhones(): Promise<void> {
+  await api.delete('/auth/other-sessions');
+}

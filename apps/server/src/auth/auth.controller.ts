@@ -23,12 +23,14 @@ import { SignInRateLimit } from '../rate-limit/rate-limit.decorator.ts';
 import { Access, BearerToken, type Caller, CurrentCaller, RequestPlatform } from './access.decorator.ts';
 import { AuthService } from './auth.service.ts';
 import { ChallengesService } from './challenges.service.ts';
+import { SessionsService } from './sessions.service.ts';
 
 @Controller('auth')
 export class AuthController {
   constructor(
     private readonly auth: AuthService,
     private readonly challenges: ChallengesService,
+    private readonly sessions: SessionsService,
   ) {}
 
   @Post('request')
@@ -79,5 +81,12 @@ export class AuthController {
   @Endpoint('Revoke the session')
   endSession(@CurrentCaller() caller: Caller, @BearerToken() token: string): Promise<void> {
     return this.auth.endSession(caller, token);
+  }
+
+  @Delete('other-sessions')
+  @Access('wallet')
+  @Endpoint('Revoke every other session of the wallet')
+  endOtherSessions(@CurrentCaller() caller: Caller, @BearerToken() token: string): Promise<void> {
+    return this.sessions.revokeOtherSessions(caller.publicKey, token);
   }
 }

@@ -7,6 +7,7 @@ export type SessionKind = 'email' | 'wallet' | 'admin';
 
 @Entity('sessions')
 @Index('sessions_expiry_idx', ['expiresAt'])
+@Index('sessions_wallet_idx', ['publicKey'])
 export class SessionEntity {
   @PrimaryColumn('bytea')
   tokenHash: Buffer;

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS } from '@tramo/domain';
 import DataLoader from 'dataloader';
-import { EntityManager, LessThan, MoreThan } from 'typeorm';
+import { EntityManager, LessThan, MoreThan, Not } from 'typeorm';
 import { PreparedQueriesService, type PreparedQuery } from '../database/prepared-queries.service.ts';
 import { selectIsoTime, selectJsonObject } from '../database/sql.ts';
 import type { Caller } from './access.decorator.ts';
@@ -95,6 +95,10 @@ export class SessionsService {
 
   async revokeSession(token: string, manager = this.manager): Promise<void> {
     await manager.delete(SessionEntity, { tokenHash: hashToken(token) });
+  }
+
+  async revokeOtherSessions(publicKey: string, currentToken: string): Promise<void> {
+    await this.manager.delete(SessionEntity, { publicKey, tokenHash: Not(hashToken(currentToken)) });
   }
 
   async deleteExpiredSessions(): Promise<void> {

@@ -7,6 +7,7 @@ import { useWalletStore } from '../../stores/wallet-store';
 import { ListRow, RowGroup, SectionLabel } from '../ui';
 import { ChoiceRow } from './choice-row';
 import { DeviceUnlockRow } from './device-unlock-row';
+import { OtherPhonesRow } from './other-phones-row';
 
 const AUTO_LOCK_OPTIONS = [
   { value: 0, label: 'Immediately' },
@@ -42,6 +43,7 @@ export function SecuritySection(): ReactNode {
           value={autoLockSeconds}
           onChange={(seconds) => useSettingsStore.setState({ autoLockSeconds: seconds })}
         />
+        <OtherPhonesRow />
       </RowGroup>
     </>
   );

@@ -25,6 +25,7 @@ export class CreateAuthTables1799366400001 implements MigrationInterface {
         expires_at timestamptz(3) NOT NULL
       );
       CREATE INDEX sessions_expiry_idx ON sessions (expires_at);
+      CREATE INDEX sessions_wallet_idx ON sessions (public_key);
 
       CREATE TABLE challenges (
         nonce text PRIMARY KEY,
