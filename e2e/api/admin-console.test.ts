@@ -16,7 +16,7 @@ import {
 } from '@tramo/dev-stack';
 import { isRateFresh, toStroops } from '@tramo/domain';
 import type { AuditPage, OperationsReport, Partner, PartnerInput } from '@tramo/domain/schemas';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { listAuditEntries, readConfig } from './support/rules.ts';
 
 let stack: TestStack;
@@ -29,13 +29,23 @@ beforeAll(async () => {
 afterAll(() => stack.stop());
 
 describe('console sign-in', () => {
-  it('answers an email outside ADMIN_EMAILS like an administrator’s, and sends it nothing', async () => {
-    const adminResponse = await stack.http.post('/admin/auth/request', { email: ADMIN_EMAILS[1] });
+  const postCodeRequest = (email: string) => stack.http.post('/admin/auth/request', { email });
 
-    const response = await stack.http.post('/admin/auth/request', { email: 'stranger@tramo.test' });
+  it('sends no code to an email outside ADMIN_EMAILS', async () => {
+    await readBody(postCodeRequest('stranger@tramo.test'));
+    await receiveCode(stack.mail, admin.email, () => postCodeRequest(admin.email));
 
-    expect([response.status, response.data]).toEqual([adminResponse.status, adminResponse.data]);
     expect(stack.mail.listEmails('stranger@tramo.test')).toEqual([]);
+  });
+
+  it('answers an administrator like any other email, without waiting for SMTP to accept the code', async () => {
+    stack.mail.selectFault = vi.fn().mockReturnValueOnce('timeout').mockReturnValue(null);
+
+    const adminResponse = await postCodeRequest(ADMIN_EMAILS[1]);
+    const response = await postCodeRequest('another.stranger@tramo.test');
+
+    expect([adminResponse.status, adminResponse.data]).toEqual([response.status, response.data]);
+    await expect.poll(() => stack.mail.selectFault, { timeout: 10_000 }).toHaveBeenCalledOnce();
   });
 
   it('refuses an administrator’s code for the app', async () => {

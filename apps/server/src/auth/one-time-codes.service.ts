@@ -13,12 +13,17 @@ import { type CodePurpose, OneTimeCodeEntity } from './one-time-code.entity.ts';
 import { buildCodeMail, CODE_LIFETIME_MINUTES } from './one-time-code.mail.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
+const MAIL_FAILURE_MESSAGE = 'SMTP did not accept a one-time code';
 
 export interface CodeContext {
   email: string;
   purpose: CodePurpose;
   /** Binds the code to one action: it is accepted only with the scope that it was sent for. */
   scope?: string;
+}
+
+function generateCode(): string {
+  return randomInt(1_000_000).toString().padStart(6, '0');
 }
 
 @Injectable()
@@ -33,25 +38,30 @@ export class OneTimeCodesService {
 
   /** Emails a code that replaces the previous one. It bypasses the job queue, which would store it in clear. */
   async sendCode(context: CodeContext, details?: MailContent['details']): Promise<CodeRequestResult> {
-    const code = randomInt(1_000_000).toString().padStart(6, '0');
+    const code = generateCode();
     const { id } = await this.storeCode(context, code);
     try {
       await this.mail.sendMail({ to: context.email, ...buildCodeMail(context.purpose, code), details });
     } catch (error) {
-      this.logger.error('SMTP did not accept a one-time code', error);
       await this.manager.delete(OneTimeCodeEntity, { id });
-      throw new ApiException(
-        503,
-        'mail_unavailable',
-        'We couldn’t send the email. Check the address and try again.',
-      );
+      this.throwMailUnavailable(error);
     }
     return { resendAfterSeconds: this.config.CODE_RESEND_SECONDS };
   }
 
-  /** Responds like `sendCode`, send limits included, but sends nothing and stores a value that no code matches. */
-  async storeDecoyCode(context: CodeContext): Promise<CodeRequestResult> {
-    await this.storeCode(context, randomUUID());
+  /**
+   * Emails a code only if `isAllowed`, and otherwise stores a value that no code matches. It does not wait
+   * for the email, so that neither the response, its duration nor the send limits reveal `isAllowed`.
+   */
+  async sendCodeIfAllowed(context: CodeContext, isAllowed: boolean): Promise<CodeRequestResult> {
+    await this.mail.verifyConnection().catch((error) => this.throwMailUnavailable(error));
+    const code = isAllowed ? generateCode() : randomUUID();
+    await this.storeCode(context, code);
+    if (isAllowed) {
+      this.mail
+        .sendMail({ to: context.email, ...buildCodeMail(context.purpose, code) })
+        .catch((error) => this.logger.error(MAIL_FAILURE_MESSAGE, error));
+    }
     return { resendAfterSeconds: this.config.CODE_RESEND_SECONDS };
   }
 
@@ -76,6 +86,15 @@ export class OneTimeCodesService {
 
   async deleteExpiredCodes(): Promise<void> {
     await this.manager.delete(OneTimeCodeEntity, { sentAt: LessThan(new Date(Date.now() - HOUR_MS)) });
+  }
+
+  private throwMailUnavailable(cause: unknown): never {
+    this.logger.error(MAIL_FAILURE_MESSAGE, cause);
+    throw new ApiException(
+      503,
+      'mail_unavailable',
+      'We couldn’t send the email. Check the address and try again.',
+    );
   }
 
   private storeCode(context: CodeContext, code: string): Promise<OneTimeCodeEntity> {

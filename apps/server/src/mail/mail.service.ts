@@ -26,6 +26,11 @@ export class MailService {
     });
   }
 
+  /** Rejects unless the SMTP server accepts a connection and its credentials. */
+  async verifyConnection(): Promise<void> {
+    await this.transport.verify();
+  }
+
   /** Resolves once the SMTP server has accepted the email, and rejects otherwise. */
   async sendMail(mail: Mail): Promise<void> {
     const { hostname } = new URL(this.config.PUBLIC_URL);

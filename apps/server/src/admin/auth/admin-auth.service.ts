@@ -19,10 +19,8 @@ export class AdminAuthService {
 
   /** An email outside ADMIN_EMAILS gets the same response and no code. */
   requestCode(email: string): Promise<CodeRequestResult> {
-    const context = { email, purpose: 'admin_sign_in' } as const;
-    return this.config.ADMIN_EMAILS.includes(email)
-      ? this.codes.sendCode(context)
-      : this.codes.storeDecoyCode(context);
+    const isAdmin = this.config.ADMIN_EMAILS.includes(email);
+    return this.codes.sendCodeIfAllowed({ email, purpose: 'admin_sign_in' }, isAdmin);
   }
 
   async verifyCode({ email, code }: CodeVerification): Promise<SessionToken> {
