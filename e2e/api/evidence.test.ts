@@ -4,6 +4,7 @@ import {
   createAcceptedAgreement,
   createFundedAgreement,
   createPdfOfSize,
+  createPhotoPdf,
   createSampleImage,
   createSamplePdf,
   getMilestone,
@@ -42,6 +43,13 @@ function createFile(content: Buffer | string, name = 'photo.jpg') {
 
 function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
+}
+
+/** Uploads `jpeg` inside a PDF, and returns the image that the stored PDF embeds. */
+async function uploadInPdf(jpeg: Buffer) {
+  const { data } = await downloadFile(funded.provider, await readBody(postFile(await createPhotoPdf(jpeg))));
+  const start = data.indexOf(jpeg.subarray(0, 4));
+  return sharp(data.subarray(start, start + jpeg.length));
 }
 
 describe('uploading', () => {
@@ -109,6 +117,39 @@ describe('uploading', () => {
     const metadata = await sharp(data).metadata();
     expect(metadata.format).toBe(format);
     expect(metadata).not.toHaveProperty('exif');
+  });
+
+  it('removes the EXIF location from a photo inside a PDF, and keeps its pixels', async () => {
+    const photo = await createImage(40, 20)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+      .jpeg()
+      .toBuffer();
+
+    const stored = await uploadInPdf(photo);
+
+    expect(await stored.metadata()).not.toHaveProperty('exif');
+    expect(await stored.raw().toBuffer()).toEqual(await sharp(photo).raw().toBuffer());
+  });
+
+  it('removes XMP coordinates from a PDF', async () => {
+    const xmp = '<rdf:Description exif:GPSLatitude="51,30.53N"><exif:GPSLongitude>0,7.6W</exif:GPSLongitude>';
+
+    const stored = await uploadInPdf(await createImage(40, 20).withXmp(xmp).jpeg().toBuffer());
+
+    expect((await stored.metadata()).xmpAsString).toMatch(/GPSLatitude=" +"><exif:GPSLongitude> +</);
+  });
+
+  it('keeps every byte of a PDF whose photo has metadata but no location', async () => {
+    const pdf = await createPhotoPdf(
+      await createImage(40, 20)
+        .withExif({ IFD0: { Make: 'Scanner' } })
+        .jpeg()
+        .toBuffer(),
+    );
+
+    const { data } = await downloadFile(funded.provider, await readBody(postFile(pdf)));
+
+    expect(data).toEqual(Buffer.from(await pdf.arrayBuffer()));
   });
 
   it('keeps a rotated photo upright', async () => {

@@ -8,6 +8,7 @@ import { fileTypeFromFile } from 'file-type';
 import { ApiException } from '../common/api.exception.ts';
 import { hashChunks } from './evidence-storage.service.ts';
 import { reencodeImage } from './image-reencoding.ts';
+import { erasePdfLocation } from './pdf-location.ts';
 import { assertCompletePdf } from './pdf-validation.ts';
 
 export type EvidenceFile = Pick<Evidence, 'fileName' | 'mime' | 'sizeBytes' | 'sha256'>;
@@ -20,7 +21,7 @@ export function createFileTooLargeError(): ApiException {
   return new ApiException(413, 'file_too_large', `A file can be at most ${MAX_MEGABYTES} MB.`);
 }
 
-/** Identifies `upload` by its bytes, rewrites an image without its metadata, and describes the result. */
+/** Identifies `upload` by its bytes, removes its location metadata, and describes the result. */
 export async function sanitizeUpload({
   path,
   size,
@@ -28,8 +29,12 @@ export async function sanitizeUpload({
 }: Express.Multer.File): Promise<EvidenceFile> {
   if (size === 0) throw new ApiException(422, 'unsupported_file', 'This file is empty.');
   const { mime, extension } = await detectFileType(path);
-  if (mime === 'application/pdf') await assertCompletePdf(path, size);
-  else await reencodeImage(path);
+  if (mime === 'application/pdf') {
+    await assertCompletePdf(path, size);
+    await erasePdfLocation(path);
+  } else {
+    await reencodeImage(path);
+  }
 
   const { size: sizeBytes } = await stat(path);
   if (sizeBytes > MAX_EVIDENCE_BYTES) {

@@ -24,6 +24,13 @@ export async function createSamplePdf(name = 'guide.pdf', text = 'Usage guide'):
   return new File([new Uint8Array(await document.save())], name, { type: 'application/pdf' });
 }
 
+/** Returns a PDF that embeds `jpeg` unchanged, metadata included, as photo-to-PDF converters do. */
+export async function createPhotoPdf(jpeg: Buffer): Promise<File> {
+  const document = await PDFDocument.create();
+  document.addPage().drawImage(await document.embedJpg(new Uint8Array(jpeg)));
+  return new File([new Uint8Array(await document.save())], 'photo.pdf', { type: 'application/pdf' });
+}
+
 /** Returns random bytes between a PDF's start and end markers, which is all that the server checks. */
 export function createPdfOfSize(sizeBytes: number): File {
   const [header, trailer] = ['%PDF-1.7\n', '\n%%EOF\n'];
