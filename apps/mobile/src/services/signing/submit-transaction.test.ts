@@ -86,7 +86,7 @@ describe('syncSubmission', () => {
   it.each([
     [null, 'unreachable'],
     [401, 'session_invalid'],
-    [404, 'unexpected_response'],
+    [404, 'unreachable'],
     [429, 'rate_limited'],
     [503, 'network_unavailable'],
   ])('keeps the envelope in flight after status %s with code %s', async (status, code) => {

@@ -63,10 +63,10 @@ export async function signRequest(
 }
 
 function isRefusal(error: unknown): error is ApiError {
-  // An unexpected response comes from a proxy, which cannot know what the server did.
+  // A status with the code "unreachable" comes from a proxy, which cannot know what the server did.
   return (
     error instanceof ApiError &&
-    error.code !== 'unexpected_response' &&
+    error.code !== 'unreachable' &&
     REFUSAL_STATUSES.some((status) => status === error.status)
   );
 }
