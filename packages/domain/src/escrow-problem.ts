@@ -1,6 +1,9 @@
 import type { Escrow } from './schemas/index.ts';
 
-/** True while no milestone can be released or refunded. An unverified contract can still be settled. */
-export function arePayoutsBlocked(problem: Escrow['problem']): boolean {
-  return problem === 'frozen' || problem === 'shortfall';
+/** True while the escrow cannot release or refund `amount`. An unverified contract can still be settled. */
+export function isPayoutBlocked(
+  escrow: { problem: Escrow['problem']; balance: bigint },
+  amount: bigint,
+): boolean {
+  return escrow.problem === 'frozen' || (escrow.problem === 'shortfall' && escrow.balance < amount);
 }

@@ -57,13 +57,21 @@ it('makes Record delivery secondary when a funded agreement is not protected', (
 describe('findWaitReason', () => {
   it.each([
     ['approve', 'frozen', 'Payments and refunds are on hold.'],
-    ['reclaim', 'shortfall', 'Payments and refunds are on hold.'],
     ['openDispute', 'frozen', null],
     ['refund', 'unverified', null],
   ] as const)('answers %s under the problem "%s" with %s', (action, problem, expectedReason) => {
     const agreement = buildAgreement({ escrow: buildEscrow({ problem }) });
 
     expect(findWaitReason(agreement, buildMilestone(), action)).toBe(expectedReason);
+  });
+
+  it.each([
+    ['10', null],
+    ['9.9999999', 'Payments and refunds are on hold.'],
+  ])('answers an approval of 10 after a clawback that left %s with %s', (balance, expectedReason) => {
+    const agreement = buildAgreement({ escrow: buildEscrow({ problem: 'shortfall', balance }) });
+
+    expect(findWaitReason(agreement, buildMilestone({ amount: '10' }), 'approve')).toBe(expectedReason);
   });
 
   it('does not delay a dispute for another pending action', () => {

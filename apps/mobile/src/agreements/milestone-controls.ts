@@ -1,9 +1,10 @@
 import {
-  arePayoutsBlocked,
   getMilestoneActions,
   isAgreementClosed,
+  isPayoutBlocked,
   type MilestoneAction,
   type Role,
+  toStroops,
 } from '@tramo/domain';
 import type { Agreement, Milestone } from '@tramo/domain/schemas';
 import type { ButtonProps } from '../components/ui';
@@ -24,12 +25,12 @@ const PAYOUT_ACTIONS: PartyAction[] = ['approve', 'release', 'refund', 'reclaim'
 /** Returns why the state of `agreement` or `milestone` delays `action`, or null. */
 export function findWaitReason(
   { escrow }: Agreement,
-  { pendingAction }: Milestone,
+  { amount, pendingAction }: Milestone,
   action: PartyAction,
 ): string | null {
-  if (escrow && arePayoutsBlocked(escrow.problem) && PAYOUT_ACTIONS.includes(action)) {
-    return 'Payments and refunds are on hold.';
-  }
+  const isOnHold =
+    escrow && isPayoutBlocked({ ...escrow, balance: toStroops(escrow.balance) }, toStroops(amount));
+  if (isOnHold && PAYOUT_ACTIONS.includes(action)) return 'Payments and refunds are on hold.';
   // A pending transaction can still fail, so it must not cost a party the deadline of a dispute.
   const mustWait = action === 'openDispute' ? pendingAction === action : pendingAction !== null;
   return mustWait ? 'Available once the network confirms the last step.' : null;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { arePayoutsBlocked, getMilestoneActions, type Role } from '@tramo/domain';
+import { getMilestoneActions, isPayoutBlocked, type Role } from '@tramo/domain';
 import type { PreparedTransaction } from '@tramo/domain/schemas';
 import { EntityManager } from 'typeorm';
 import { describeReceiveProblem, fetchHolding, findReceiveProblem } from '../../accounts/holding.ts';
@@ -74,11 +74,11 @@ export class MilestonePreparer {
     milestone: MilestoneEntity,
     callerRole: Role,
   ): Promise<void> {
-    const { assetId, clientPubKey, providerPubKey, escrowProblem } = milestone.agreement;
+    const { assetId, clientPubKey, providerPubKey, escrowProblem, escrowBalance } = milestone.agreement;
     const payeeRole = PAYEE_ROLES[action];
     const payee = payeeRole && { client: clientPubKey, provider: providerPubKey }[payeeRole];
     if (!payee) return;
-    if (arePayoutsBlocked(escrowProblem)) {
+    if (isPayoutBlocked({ problem: escrowProblem, balance: escrowBalance }, milestone.amount)) {
       const message =
         'The asset’s issuer has frozen or taken back the money in this agreement. Only the issuer can undo that.';
       throw new ApiException(409, 'asset_frozen', message);
