@@ -11,7 +11,7 @@ const PARTNER = {
 };
 const RULES = {
   assets: [{ ...RULE, id: 'native' }],
-  features: ['agreements', 'autoRelease', 'remittances'].map((feature) => ({ ...RULE, feature })),
+  features: ['agreements', 'autoRelease', 'send', 'remittances'].map((feature) => ({ ...RULE, feature })),
   partners: [PARTNER],
 };
 
@@ -35,7 +35,7 @@ describe('checkAvailability', () => {
   });
 
   it.each([
-    ['send', 'it has no rule', {}, 'disabled'],
+    ['send', 'it has no rule', { features: [] }, 'disabled'],
     ['agreements', 'no asset is offered', { assets: [] }, 'noAsset'],
     ['autoRelease', 'agreements are off', { features: [{ ...RULE, feature: 'autoRelease' }] }, 'disabled'],
     [
@@ -44,6 +44,7 @@ describe('checkAvailability', () => {
       { partners: [{ ...PARTNER, countries: ['DE'] }] },
       'noPartner',
     ],
+    ['remittances', 'send is off', { features: [{ ...RULE, feature: 'remittances' }] }, 'disabled'],
     ['remittances', 'its partner’s asset is not offered', { assets: [] }, 'noPartner'],
     [
       'remittances',

@@ -65,7 +65,9 @@ function findFeatureRestriction(
 
   const partners = listPartners(rules, feature, market);
   if (partners.length === 0) return 'noPartner';
-  return partners.some((partner) => partner.hasLiquidity) ? null : 'noLiquidity';
+  if (!partners.some((partner) => partner.hasLiquidity)) return 'noLiquidity';
+  // The user pays a partner with Send.
+  return findFeatureRestriction(rules, 'send', market);
 }
 
 /** Answers whether `subject` is offered in `market` and, if not, why. */
