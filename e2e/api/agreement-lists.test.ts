@@ -2,8 +2,10 @@ import {
   type ApiUser,
   createAcceptedAgreement,
   createDeliveredAgreement,
+  createDisputedAgreement,
   createDraftAgreement,
   createFundedAgreement,
+  getMilestone,
   readBody,
   startTestStack,
   type TestStack,
@@ -105,6 +107,17 @@ describe('Awaiting me', () => {
 
     expect(await listIds(provider, 'awaiting')).toEqual([agreement.id]);
     expect(await listIds(client, 'awaiting')).toEqual([]);
+  });
+
+  it('lists a dispute for the other party until they add a statement', async () => {
+    const { client, provider, agreement } = await createDisputedAgreement(stack, { milestones: [{}] });
+    const statementsPath = `/milestones/${getMilestone(agreement).id}/statements`;
+    await readBody(client.http.post(statementsPath, { text: 'One more point.' }));
+    expect(await listIds(provider, 'awaiting')).toEqual([agreement.id]);
+
+    await readBody(provider.http.post(statementsPath, { text: 'It matches the brief.' }));
+
+    expect(await listIds(provider, 'awaiting')).toEqual([]);
   });
 
   it('follows network time', async () => {

@@ -51,6 +51,7 @@ export function buildMilestone(overrides: Partial<Milestone> = {}): Milestone {
     reviewEndsAt: null,
     delivery: null,
     dispute: null,
+    disputeRespondent: null,
     payoutProblem: null,
     settledAt: null,
     settledBy: null,

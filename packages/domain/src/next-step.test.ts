@@ -39,6 +39,26 @@ describe('getNextStep', () => {
     expect(getNextStep(agreement, 'client', NOW)).toMatchObject({ kind: 'review', milestoneIndex: 1 });
   });
 
+  it.each([
+    ['is running', 1],
+    ['is overdue', -30],
+  ])('keeps the provider’s late delivery first while an earlier review %s', (_state, reviewEndDays) => {
+    const milestones = [createMilestone('Delivered', -40, reviewEndDays), createMilestone('Pending', -1)];
+
+    const step = getNextStep(createAgreement('Protected', milestones, false), 'provider', NOW);
+
+    expect(step).toMatchObject({ kind: 'deliverLate', milestoneIndex: 1 });
+  });
+
+  it('prefers the viewer’s response to a dispute to their next delivery', () => {
+    const agreement = createAgreement('Disputed', [
+      { ...createMilestone('Disputed', 1, 2), disputeRespondent: 'provider' },
+      createMilestone('Pending', 9),
+    ]);
+
+    expect(getNextStep(agreement, 'provider', NOW)).toMatchObject({ kind: 'respond', actor: 'provider' });
+  });
+
   it('continues with the next milestone during a dispute', () => {
     const agreement = createAgreement('Disputed', [
       createMilestone('Disputed', 1, 2),

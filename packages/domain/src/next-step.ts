@@ -20,6 +20,8 @@ export type NextStepKind =
   /** The review ended with auto-release off; from `dueAt` an administrator can decide. */
   | 'reviewLate'
   | 'release'
+  /** A dispute awaits the first statement of the party who did not open it. */
+  | 'respond'
   | 'decide';
 
 /** Whose turn it is, and by when. */
@@ -34,19 +36,31 @@ export interface AgreementNextStep extends NextStep {
   milestoneIndex: number | null;
 }
 
-const DECISION_STEP_KINDS: readonly NextStepKind[] = ['review', 'reviewLate', 'reclaim'];
+interface MilestoneProgress extends MilestoneState {
+  disputeRespondent: Role | null;
+}
+
+interface AgreementProgress extends AgreementState {
+  milestones: readonly MilestoneProgress[];
+}
+
+const DELIVERY_STEP_KINDS: readonly NextStepKind[] = ['deliver', 'deliverLate'];
 
 /** Returns null for a milestone that is unfunded or settled. */
 export function getMilestoneNextStep(
   agreement: Pick<AgreementState, 'status' | 'autoRelease'>,
-  milestone: MilestoneState,
+  milestone: MilestoneProgress,
   now: Instant,
 ): NextStep | null {
   if (!isAgreementInEscrow(agreement.status)) return null;
 
-  const { status, deadline, reviewEndsAt } = milestone;
+  const { status, deadline, reviewEndsAt, disputeRespondent } = milestone;
   const clientActions = getMilestoneActions(agreement, milestone, 'client', now);
-  if (status === 'Disputed') return { kind: 'decide', actor: 'administrator', dueAt: null };
+  if (status === 'Disputed') {
+    return disputeRespondent
+      ? { kind: 'respond', actor: disputeRespondent, dueAt: null }
+      : { kind: 'decide', actor: 'administrator', dueAt: null };
+  }
   if (status === 'Approved' || clientActions.includes('release')) {
     return { kind: 'release', actor: 'network', dueAt: null };
   }
@@ -80,11 +94,11 @@ function getDueTime(step: NextStep): number {
 }
 
 /**
- * Returns the step that matters most to `viewerRole`: a payment that awaits their decision,
- * otherwise the step that is due first. Returns null for a closed or expired agreement.
+ * Returns the step that matters most to `viewerRole`: a decision or response that they owe, then a delivery
+ * that they owe, then the step that is due first. Returns null for a closed or expired agreement.
  */
 export function getNextStep(
-  agreement: AgreementState,
+  agreement: AgreementProgress,
   viewerRole: Role | null,
   now: Instant,
 ): AgreementNextStep | null {
@@ -100,13 +114,12 @@ export function getNextStep(
       return step ? [{ ...step, milestoneIndex }] : [];
     })
     .sort((first, second) => getDueTime(first) - getDueTime(second));
-  const viewerDecision = steps.find(
-    (step) => step.actor === viewerRole && DECISION_STEP_KINDS.includes(step.kind),
-  );
-  return viewerDecision ?? steps[0] ?? null;
+  const viewerSteps = steps.filter((step) => step.actor === viewerRole);
+  const viewerDecision = viewerSteps.find((step) => !DELIVERY_STEP_KINDS.includes(step.kind));
+  return viewerDecision ?? viewerSteps[0] ?? steps[0] ?? null;
 }
 
 /** The rule of the "Awaiting me" filter. */
-export function isAwaitingRole(agreement: AgreementState, role: Role, now: Instant): boolean {
+export function isAwaitingRole(agreement: AgreementProgress, role: Role, now: Instant): boolean {
   return getNextStep(agreement, role, now)?.actor === role;
 }

@@ -3,7 +3,6 @@ import {
   isAgreementClosed,
   isPayoutBlocked,
   type MilestoneAction,
-  type Role,
   toStroops,
 } from '@tramo/domain';
 import type { Agreement, Milestone } from '@tramo/domain/schemas';
@@ -34,15 +33,6 @@ export function findWaitReason(
   // A pending transaction can still fail, so it must not cost a party the deadline of a dispute.
   const mustWait = action === 'openDispute' ? pendingAction === action : pendingAction !== null;
   return mustWait ? 'Available once the network confirms the last step.' : null;
-}
-
-/** True while the other party's dispute is open and has no statement by `role`. */
-export function isDisputeUnanswered({ dispute }: Milestone, role: Role): boolean {
-  return (
-    dispute?.status === 'Open' &&
-    dispute.openedBy !== role &&
-    dispute.statements.every(({ authorRole }) => authorRole !== role)
-  );
 }
 
 interface MilestoneButton extends Pick<ButtonProps, 'label' | 'variant' | 'disabledReason'> {

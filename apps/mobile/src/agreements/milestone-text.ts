@@ -1,9 +1,8 @@
-import { getOtherRole, isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
+import { isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
 import type { Milestone, PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
 import type { IconName } from '../components/ui';
 import { TONES, type ColorName, type Tone } from '../constants/theme';
 import { capitalizeText } from '../utils/text';
-import { isDisputeUnanswered } from './milestone-controls';
 import { describeNextStep, NEXT_STEP_ICONS } from './next-step-text';
 import { describeParty } from './parties';
 import type { TextContext } from './text-context';
@@ -80,13 +79,6 @@ export function describeMilestoneProgress(
   if (payoutProblem) {
     const subtitle = describePayoutProblem(payoutProblem, context);
     return { icon: 'pause', tone: 'warning', title: 'The payment is on hold', subtitle };
-  }
-  if (isDisputeUnanswered(milestone, context.role)) {
-    return {
-      ...NEXT_STEP_ICONS.decide,
-      title: 'Your turn to respond',
-      subtitle: `The ${getOtherRole(context.role)} opened a dispute. An administrator can decide at any time`,
-    };
   }
   const { title, detail } = describeNextStep(step, context);
   return { ...NEXT_STEP_ICONS[step.kind], title, subtitle: detail };

@@ -1,4 +1,4 @@
-import type { NextStep, NextStepKind } from '@tramo/domain';
+import { getOtherRole, type NextStep, type NextStepKind } from '@tramo/domain';
 import type { IconName } from '../components/ui';
 import type { Tone } from '../constants/theme';
 import type { TextContext } from './text-context';
@@ -13,6 +13,7 @@ export const NEXT_STEP_ICONS: Record<NextStepKind, { icon: IconName; tone: Tone 
   review: { icon: 'hourglass-outline', tone: 'accent' },
   reviewLate: { icon: 'alarm-outline', tone: 'warning' },
   release: { icon: 'lock-open-outline', tone: 'accent' },
+  respond: { icon: 'flag-outline', tone: 'danger' },
   decide: { icon: 'flag-outline', tone: 'danger' },
 };
 
@@ -81,6 +82,14 @@ const STEP_TEXTS: Record<NextStepKind, (values: StepValues) => NextStepText> = {
     title: 'The payment is due',
     detail: `The review period ended, so disputes are closed. It releases automatically${role === 'provider' ? ', or you can claim it now' : ''}`,
   }),
+  respond: (values) =>
+    values.isViewerTurn
+      ? {
+          summary: 'Respond to the dispute',
+          title: 'Your turn to respond',
+          detail: `The ${getOtherRole(values.role)} opened a dispute. An administrator can decide at any time`,
+        }
+      : STEP_TEXTS.decide(values),
   decide: ({ role }) => ({
     summary: 'With the administrator',
     title: 'An administrator is reviewing',

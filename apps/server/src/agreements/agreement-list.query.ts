@@ -22,13 +22,15 @@ export interface SummaryRow extends Pick<
     status: StoredMilestoneStatus,
     deadline: string,
     reviewEndsAt: string | null,
+    disputeRespondent: Role | null,
   ][];
   pendingActions: PendingAction[];
 }
 
 // Milestones are half of the list's cost, and tuples are cheaper than objects to build and to parse.
 const MILESTONES_SQL = `to_json(ARRAY(
-  SELECT ARRAY[amount::text, status, ${selectIsoTime('deadline')}, ${selectIsoTime('review_ends_at')}]
+  SELECT ARRAY[amount::text, status, ${selectIsoTime('deadline')}, ${selectIsoTime('review_ends_at')},
+    dispute_respondent]
   FROM milestones WHERE agreement_id = a.id ORDER BY index))`;
 
 /**

@@ -45,11 +45,12 @@ export function toAgreementSummary(row: SummaryRow): AgreementSummary {
     total: toDecimal(BigInt(row.total)),
     autoRelease: row.autoRelease,
     createdAt: row.createdAt,
-    milestones: row.milestones.map(([amount, status, deadline, reviewEndsAt], index) => ({
+    milestones: row.milestones.map(([amount, status, deadline, reviewEndsAt, disputeRespondent], index) => ({
       amount: toDecimal(BigInt(amount)),
       status: deriveMilestoneStatus({ index, status }, row.pendingActions),
       deadline,
       reviewEndsAt,
+      disputeRespondent,
     })),
   };
 }

@@ -1,4 +1,4 @@
-import type { StoredMilestoneStatus } from '@tramo/domain';
+import type { Role, StoredMilestoneStatus } from '@tramo/domain';
 import type { PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
 import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, type Relation } from 'typeorm';
 import { StroopsColumn, TimeColumn } from '../database/columns.ts';
@@ -48,6 +48,10 @@ export class MilestoneEntity {
   /** The evidence hash in the delivery's event. */
   @Column('text', { nullable: true })
   deliveryHash: string | null;
+
+  /** Stored, so that the agreement list reads no dispute or statement. */
+  @Column('text', { nullable: true })
+  disputeRespondent: Role | null;
 
   @Column('text', { nullable: true })
   payoutProblem: PayoutProblem | null;

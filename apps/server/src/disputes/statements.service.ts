@@ -4,7 +4,7 @@ import type { Agreement, PreparedTransaction, StatementInput } from '@tramo/doma
 import { EntityManager, IsNull, LessThan } from 'typeorm';
 import { getMilestoneAsParty, listOtherParties } from '../agreements/agreement-access.ts';
 import { AgreementDetailService } from '../agreements/agreement-detail.service.ts';
-import type { MilestoneEntity } from '../agreements/milestone.entity.ts';
+import { MilestoneEntity } from '../agreements/milestone.entity.ts';
 import { ApiException } from '../common/api.exception.ts';
 import { acquireTransactionLock } from '../database/advisory-lock.ts';
 import { EvidenceService, UNCONFIRMED_RETENTION_DAYS } from '../evidence/evidence.service.ts';
@@ -71,6 +71,11 @@ export class StatementsService implements OnModuleInit {
     await this.manager.transaction(async (transaction) => {
       const statementId = await this.storeStatement(transaction, statement);
       await confirmStatement(transaction, statement, this.clock.getTime());
+      await transaction.update(
+        MilestoneEntity,
+        { id: milestoneId, disputeRespondent: statement.authorRole },
+        { disputeRespondent: null },
+      );
       await this.notifications.notify(transaction, {
         type: 'statementAdded',
         agreementId: milestone.agreementId,

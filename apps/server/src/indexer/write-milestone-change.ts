@@ -1,4 +1,4 @@
-import { addDays } from '@tramo/domain';
+import { addDays, getOtherRole } from '@tramo/domain';
 import type { EntityManager } from 'typeorm';
 import { MilestoneEntity } from '../agreements/milestone.entity.ts';
 import { confirmStatement } from '../disputes/confirm-statement.ts';
@@ -47,7 +47,8 @@ async function writeDisputeOpening(
   milestoneId: string,
   { status, at, evidenceHash, openedBy }: DisputeOpening,
 ): Promise<void> {
-  await manager.update(MilestoneEntity, milestoneId, { status });
+  const disputeRespondent = openedBy && getOtherRole(openedBy);
+  await manager.update(MilestoneEntity, milestoneId, { status, disputeRespondent });
   await manager.insert(DisputeEntity, { milestoneId, status: 'Open', openedBy, openedAt: at, evidenceHash });
   if (evidenceHash && openedBy) {
     await confirmStatement(manager, { milestoneId, kind: 'dispute', authorRole: openedBy, evidenceHash }, at);
@@ -64,6 +65,7 @@ async function writeSettlement(
     settledAt: at,
     settledBy,
     releaseTxHash: txHash,
+    disputeRespondent: null,
     payoutProblem: null,
   });
 

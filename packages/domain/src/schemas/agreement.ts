@@ -134,7 +134,13 @@ const agreementSummarySchema = agreementSchema
     viewerRole: roleSchema,
     counterparty: partySchema.omit({ email: true }).nullable(),
     milestones: z.array(
-      milestoneSchema.pick({ amount: true, status: true, deadline: true, reviewEndsAt: true }),
+      milestoneSchema.pick({
+        amount: true,
+        status: true,
+        deadline: true,
+        reviewEndsAt: true,
+        disputeRespondent: true,
+      }),
     ),
   });
 export type AgreementSummary = z.infer<typeof agreementSummarySchema>;

@@ -76,6 +76,8 @@ export const milestoneSchema = z.object({
   /** null before delivery, and for a delivery recorded outside Tramo. */
   delivery: statementSchema.nullable(),
   dispute: disputeSchema.nullable(),
+  /** The party who has yet to add a statement to the other's open dispute. */
+  disputeRespondent: z.enum(ROLES).nullable(),
   payoutProblem: payoutProblemSchema.nullable(),
   settledAt: instantSchema.nullable(),
   /** null while unsettled, and when the event was lost to RPC retention. */

@@ -2,7 +2,7 @@ import type { AgreementNextStep } from '@tramo/domain';
 import type { Agreement, Milestone } from '@tramo/domain/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { isDisputeUnanswered, listMilestoneButtons } from '../../agreements/milestone-controls';
+import { listMilestoneButtons } from '../../agreements/milestone-controls';
 import { getMilestoneRoute } from '../../agreements/routes';
 import { useTextContext } from '../../hooks/use-text-context';
 import { MilestoneButtons } from '../milestones/milestone-buttons';
@@ -26,11 +26,10 @@ export function NextMilestoneAction({ agreement, step }: NextMilestoneActionProp
     return <Button label={label} variant={variant} onPress={() => router.navigate(route)} />;
   }
 
+  if (step.kind === 'respond' && step.actor === role) return renderLink(milestone, 'Respond to the dispute');
   if (role === 'client' && step.actor === role) {
     return renderLink(milestone, step.kind === 'reclaim' ? 'Take back or pay' : 'Review delivery');
   }
-  const unansweredMilestone = milestones.find((candidate) => isDisputeUnanswered(candidate, role));
-  if (unansweredMilestone) return renderLink(unansweredMilestone, 'Respond to the dispute');
 
   const hasButtons = listMilestoneButtons(agreement, milestone, context).length > 0;
   if (role === 'provider' && step.kind !== 'decide' && hasButtons) {

@@ -9,7 +9,7 @@ import { MilestoneProgress } from '../milestones/milestone-progress';
 import { UnsentFilesNotice } from '../statements/unsent-files-notice';
 import { Card, Notice, RowContent } from '../ui';
 
-/** Answers whose turn it is, and by when. A dispute or a blocked payout is shown beside the next step. */
+/** Answers whose turn it is, and by when. A dispute, a blocked payout and the first delivery in review are shown too. */
 export function NextSteps({ agreement }: { agreement: Agreement }): ReactNode {
   const context = useTextContext(agreement);
   const unavailableReason = useUnavailableReason(listAgreementSubjects(agreement));
@@ -30,10 +30,12 @@ export function NextSteps({ agreement }: { agreement: Agreement }): ReactNode {
   }
 
   if (step.milestoneIndex !== null) {
+    const deliveredIndex = agreement.milestones.findIndex(({ status }) => status === 'Delivered');
+    const shownIndexes = [step.milestoneIndex, deliveredIndex];
     return agreement.milestones
       .filter(
         ({ index, status, payoutProblem }) =>
-          index === step.milestoneIndex || status === 'Disputed' || payoutProblem,
+          shownIndexes.includes(index) || status === 'Disputed' || payoutProblem,
       )
       .map((milestone) => (
         <Fragment key={milestone.id}>

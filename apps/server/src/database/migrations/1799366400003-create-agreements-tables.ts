@@ -50,6 +50,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
         delivered_at timestamptz(3),
         review_ends_at timestamptz(3),
         delivery_hash text,
+        dispute_respondent text,
         payout_problem text,
         admin_note text,
         settled_at timestamptz(3),
@@ -58,7 +59,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
       );
       -- Covers the agreement list, which then reads no milestone rows.
       CREATE UNIQUE INDEX milestones_agreement_idx ON milestones (agreement_id, index)
-        INCLUDE (amount, status, deadline, review_ends_at);
+        INCLUDE (amount, status, deadline, review_ends_at, dispute_respondent);
       CREATE INDEX milestones_pending_idx ON milestones (deadline) WHERE status = 'Pending';
       CREATE INDEX milestones_delivered_idx ON milestones (review_ends_at) WHERE status = 'Delivered';
 
