@@ -1,7 +1,9 @@
 import {
   type ApiUser,
   createAcceptedAgreement,
+  createDeliveredAgreement,
   createFundedAgreement,
+  createSamplePdf,
   getMilestone,
   startTestStack,
   type TestStack,
@@ -95,6 +97,32 @@ describe('an outage longer than retention', () => {
       { type: 'delivered', txHash: null },
       { type: 'approved', txHash },
     ]);
+  });
+
+  it('shows the files of a delivery that the server saw confirmed', async () => {
+    const { agreement } = await createFundedAgreement(stack, { client, provider });
+    const files = [await createSamplePdf('guide.pdf')];
+    blockIndexer(stack);
+    await provider.confirmTransaction(
+      await provider.signMilestoneAction('recordDelivery', agreement, { files }),
+    );
+    discardEvents();
+
+    const { delivery } = getMilestone(await readIndexedAgreement(agreement));
+
+    expect(delivery?.evidence).toMatchObject([{ fileName: 'guide.pdf' }]);
+  });
+
+  it('shows the opener and the reason of a dispute that the server saw confirmed', async () => {
+    const { agreement } = await createDeliveredAgreement(stack, { client, provider });
+    const text = 'Two colors are missing.';
+    blockIndexer(stack);
+    await client.confirmTransaction(await client.signMilestoneAction('openDispute', agreement, { text }));
+    discardEvents();
+
+    const { dispute } = getMilestone(await readIndexedAgreement(agreement));
+
+    expect(dispute).toMatchObject({ openedBy: 'client', statements: [{ text }] });
   });
 
   it('reads storage that was archived meanwhile', async () => {

@@ -13,6 +13,7 @@ import {
   sortChanges,
 } from './milestone-changes.ts';
 import { buildMilestoneNotices, buildNotice } from './notices.ts';
+import { recoverEvidenceHash } from './recover-evidence-hash.ts';
 import { buildTimelineEntries, type Funding } from './timeline.ts';
 import { writeMilestoneChange } from './write-milestone-change.ts';
 
@@ -37,7 +38,8 @@ export async function syncAgreement(
 ): Promise<Notice[]> {
   const changes: MilestoneChange[] = [];
   for (const milestone of agreement.milestones) {
-    for (const change of listMilestoneChanges(milestone, eventChanges, snapshot, position)) {
+    for (const observed of listMilestoneChanges(milestone, eventChanges, snapshot, position)) {
+      const change = await recoverEvidenceHash(manager, agreement, milestone.id, observed);
       await writeMilestoneChange(manager, milestone.id, change, agreement.reviewDays);
       changes.push(change);
     }

@@ -76,6 +76,10 @@ export class TransactionEntity {
   @Column('jsonb', { nullable: true })
   memo: Memo | null;
 
+  /** Of a delivery or a dispute. */
+  @Column('text', { nullable: true })
+  evidenceHash: string | null;
+
   @Column('text')
   feePayer: FeePayer;
 

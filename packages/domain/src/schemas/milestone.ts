@@ -33,7 +33,7 @@ export type DisputeStatus = z.infer<typeof disputeStatusSchema>;
 const disputeSchema = z.object({
   id: idSchema,
   status: disputeStatusSchema,
-  /** null when an administrator decided an overdue review that neither party disputed. */
+  /** null when an administrator decided an overdue review that neither party disputed, or the event was lost. */
   openedBy: z.enum(ROLES).nullable(),
   openedAt: instantSchema,
   /** Oldest first, starting with the reason. A dispute opened outside Tramo starts with none. */

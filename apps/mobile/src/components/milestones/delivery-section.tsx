@@ -16,7 +16,8 @@ export function DeliverySection({ agreement, milestone }: MilestoneProps): React
           <StatementBody agreement={agreement} milestone={milestone} statement={milestone.delivery} />
         ) : (
           <Text color="secondary">
-            This delivery was recorded outside Tramo, so it has no note or files here.
+            This delivery was recorded outside Tramo or while Tramo was offline, so it has no note or files
+            here.
           </Text>
         )}
       </Card>

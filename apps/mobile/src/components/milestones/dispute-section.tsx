@@ -10,11 +10,13 @@ import type { MilestoneProps } from './milestone-loader';
 export function DisputeSection({ agreement, milestone }: MilestoneProps): ReactNode {
   const { format, now, role } = useTextContext(agreement);
   const { dispute } = milestone;
-  if (!dispute?.openedBy) return null;
+  if (!dispute || (!dispute.openedBy && dispute.statements.length === 0)) return null;
 
   return (
     <>
-      <SectionLabel>Dispute opened by {describeParty(dispute.openedBy, role)}</SectionLabel>
+      <SectionLabel>
+        {dispute.openedBy ? `Dispute opened by ${describeParty(dispute.openedBy, role)}` : 'Dispute'}
+      </SectionLabel>
       {dispute.statements.length === 0 && (
         <Card>
           <Text color="secondary">

@@ -18,6 +18,7 @@ export class CreateTransactionsTables1799366400005 implements MigrationInterface
         operator_fee numeric NOT NULL DEFAULT 0,
         destination text,
         memo jsonb,
+        evidence_hash text,
         fee_payer text NOT NULL,
         inclusion_fee numeric NOT NULL,
         max_fee numeric NOT NULL,

@@ -119,6 +119,7 @@ export class TransactionAssemblerService {
       assetId,
       amount: payment?.amount,
       operatorFee: 'operatorFee' in plan ? plan.operatorFee : 0n,
+      evidenceHash: 'evidenceHash' in plan ? plan.evidenceHash : null,
       envelope: signTransaction(transaction),
       createdAt: this.clock.getTime(),
       expiresAt: parseUnixTime(parameters.expiresAt),
