@@ -15,6 +15,7 @@ import {
 import { addGracePeriod, toStroops } from '@tramo/domain';
 import type { CaseDetail, Decision } from '@tramo/domain/schemas';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { waitForNotification } from './support/notifications.ts';
 import { listAuditEntries } from './support/rules.ts';
 
 const NOTE = 'The guide lacks two colors.';
@@ -126,6 +127,26 @@ describe('a decision', () => {
       dispute: { adminNote: NOTE },
     });
   });
+
+  it.each([
+    ['Release', 'provider', 'client'],
+    ['Refund', 'client', 'provider'],
+  ] as const)(
+    'to %s that the %s cannot receive is explained to both, and paid once afterwards',
+    async (outcome, role, otherRole) => {
+      const { caseId, [role]: recipient, [otherRole]: otherParty } = await createCase();
+      const balance = stack.network.getBalance(recipient.publicKey, USDC);
+      stack.network.setAuthorized(recipient.publicKey, USDC, false);
+
+      await admin.decideCase(caseId, outcome);
+
+      expect((await waitForNotification(recipient, 'payoutFailed')).body).toContain('Your wallet is frozen');
+      expect((await waitForNotification(otherParty, 'payoutFailed')).body).toContain(`Your ${role}’s wallet`);
+      stack.network.setAuthorized(recipient.publicKey, USDC, true);
+      await waitForDecision(caseId, 'Confirmed');
+      expect(stack.network.getBalance(recipient.publicKey, USDC)).toBe(balance + toStroops('10'));
+    },
+  );
 
   it('completes after the server is killed while it is pending', async () => {
     const { caseId } = await createCase();

@@ -53,6 +53,7 @@ export function buildMilestone(overrides: Partial<Milestone> = {}): Milestone {
     dispute: null,
     disputeRespondent: null,
     payoutProblem: null,
+    payoutRecipient: null,
     settledAt: null,
     settledBy: null,
     releaseTxHash: null,

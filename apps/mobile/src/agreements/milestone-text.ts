@@ -1,4 +1,10 @@
-import { isMilestoneSettled, type MilestoneAction, type NextStep } from '@tramo/domain';
+import {
+  getOtherRole,
+  isMilestoneSettled,
+  type MilestoneAction,
+  type NextStep,
+  type Role,
+} from '@tramo/domain';
 import type { Milestone, PayoutProblem, SettlementAction } from '@tramo/domain/schemas';
 import type { IconName } from '../components/ui';
 import { TONES, type ColorName, type Tone } from '../constants/theme';
@@ -52,8 +58,12 @@ export function describeMilestone(
   };
 }
 
-function describePayoutProblem(problem: PayoutProblem, { role, assetCode }: TextContext): string {
-  const wallet = role === 'provider' ? 'your wallet' : 'the provider’s wallet';
+function describePayoutProblem(
+  problem: PayoutProblem,
+  recipient: Role | null,
+  { role, assetCode }: TextContext,
+): string {
+  const wallet = role === recipient ? 'your wallet' : `the ${getOtherRole(role)}’s wallet`;
   const causes: Record<PayoutProblem, string> = {
     accountMissing: `${wallet} isn’t active on the network`,
     trustlineMissing: `${wallet} can’t receive ${assetCode} until it is added`,
@@ -71,13 +81,13 @@ export function describeMilestoneProgress(
   step: NextStep,
   context: TextContext,
 ): { icon: IconName; tone: Tone; title: string; subtitle: string } {
-  const { pendingAction, payoutProblem } = milestone;
+  const { pendingAction, payoutProblem, payoutRecipient } = milestone;
   if (pendingAction) {
     const title = PENDING_ACTION_TEXTS[pendingAction];
     return { icon: 'time-outline', tone: 'warning', title, subtitle: 'Waiting for the network to confirm' };
   }
   if (payoutProblem) {
-    const subtitle = describePayoutProblem(payoutProblem, context);
+    const subtitle = describePayoutProblem(payoutProblem, payoutRecipient, context);
     return { icon: 'pause', tone: 'warning', title: 'The payment is on hold', subtitle };
   }
   const { title, detail } = describeNextStep(step, context);

@@ -45,7 +45,8 @@ const DISPUTE_SQL = selectJsonObject(`
 
 const MILESTONES_SQL = selectJsonArray(`
   SELECT id, index, title, deliverables, amount::text, status, payout_problem AS "payoutProblem",
-    settled_by AS "settledBy", release_tx_hash AS "releaseTxHash", dispute_respondent AS "disputeRespondent",
+    settled_by AS "settledBy", release_tx_hash AS "releaseTxHash",
+    payout_recipient AS "payoutRecipient", dispute_respondent AS "disputeRespondent",
     ${selectIsoTime('deadline')} AS deadline,
     ${selectIsoTime('delivered_at')} AS "deliveredAt",
     ${selectIsoTime('review_ends_at')} AS "reviewEndsAt",

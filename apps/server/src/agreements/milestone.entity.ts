@@ -9,6 +9,7 @@ import { AgreementEntity } from './agreement.entity.ts';
 @Index('milestones_agreement_idx', { synchronize: false })
 @Index('milestones_pending_idx', ['deadline'], { where: `status = 'Pending'` })
 @Index('milestones_delivered_idx', ['reviewEndsAt'], { where: `status = 'Delivered'` })
+@Index('milestones_disputed_idx', ['id'], { where: `status = 'Disputed'` })
 export class MilestoneEntity {
   @PrimaryGeneratedColumn('uuid')
   id: string;
@@ -55,6 +56,9 @@ export class MilestoneEntity {
 
   @Column('text', { nullable: true })
   payoutProblem: PayoutProblem | null;
+
+  @Column('text', { nullable: true })
+  payoutRecipient: Role | null;
 
   /** The note of an administrator's decision. The parties see it only if that decision settled the milestone. */
   @Column('text', { nullable: true })

@@ -67,6 +67,7 @@ async function writeSettlement(
     releaseTxHash: txHash,
     disputeRespondent: null,
     payoutProblem: null,
+    payoutRecipient: null,
   });
 
   const closure = {

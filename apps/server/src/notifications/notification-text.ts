@@ -1,5 +1,5 @@
-import { formatAmount, getAssetCode, GRACE_PERIOD_DAYS } from '@tramo/domain';
-import type { Escrow, NotificationType, PayoutProblem } from '@tramo/domain/schemas';
+import { formatAmount, getAssetCode, getOtherRole, GRACE_PERIOD_DAYS } from '@tramo/domain';
+import type { Escrow, NotificationType } from '@tramo/domain/schemas';
 import type { NoticeContext } from './notice.ts';
 
 export interface NotificationText {
@@ -78,9 +78,9 @@ const TEXT_BUILDERS: Record<NotificationType, TextBuilder> = {
     title: phrases.isClient ? 'You’ve been refunded' : 'Milestone refunded',
     body: `${describeSettlement(phrases, true)} for ${phrases.work}.`,
   }),
-  payoutFailed: (phrases, { milestone }) => ({
+  payoutFailed: (phrases, context) => ({
     title: 'Payment delayed',
-    body: `${phrases.amount} for ${phrases.work} couldn’t be paid yet. ${describePayoutProblem(phrases, milestone?.payoutProblem)}`,
+    body: `${phrases.amount} for ${phrases.work} couldn’t be paid yet. ${describePayoutProblem(phrases, context)}`,
   }),
   approvalBlocked: ({ counterparty, work, amount, assetCode }) => ({
     title: 'A payment is waiting for you',
@@ -133,9 +133,12 @@ function describeEscrowProblem({ isClient, work, assetCode }: Phrases, problem: 
   return `The issuer of ${assetCode} ${cause}${isClient ? '' : ' Pause the work.'}`;
 }
 
-function describePayoutProblem({ isClient, assetCode }: Phrases, problem?: PayoutProblem | null): string {
-  const [wallet, owner] = isClient ? ['Your provider’s wallet', 'they'] : ['Your wallet', 'you'];
-  switch (problem) {
+function describePayoutProblem({ assetCode }: Phrases, { milestone, role }: NoticeContext): string {
+  const [wallet, owner] =
+    milestone?.payoutRecipient === role
+      ? ['Your wallet', 'you']
+      : [`Your ${getOtherRole(role)}’s wallet`, 'they'];
+  switch (milestone?.payoutProblem) {
     case 'accountMissing':
       return `${wallet} isn’t active. The payment goes through once ${owner} activate it.`;
     case 'trustlineMissing':

@@ -1,3 +1,4 @@
+import type { Role } from '@tramo/domain';
 import type { EntityManager } from 'typeorm';
 
 export interface DuePayout {
@@ -5,10 +6,12 @@ export interface DuePayout {
   agreementId: string;
   milestoneId: string;
   milestoneIndex: number;
+  milestoneStatus: 'Delivered' | 'Disputed';
   contractId: string;
   assetId: string;
   client: string;
   provider: string;
+  recipient: Role;
   /** Stroops. */
   amount: string;
   attemptCount: number;
@@ -30,20 +33,23 @@ const DUE_PAYOUTS_SQL = `
   SELECT job_key AS "jobKey", a.id AS "agreementId", m.id AS "milestoneId", m.index AS "milestoneIndex",
     a.contract_id AS "contractId", a.asset_id AS "assetId", a.client_pub_key AS client,
     a.provider_pub_key AS provider, m.amount, coalesce(retry.attempt_count, 0) AS "attemptCount",
+    m.status AS "milestoneStatus", CASE decision.outcome WHEN 'Refund' THEN 'client' ELSE 'provider' END AS recipient,
     job.id AS "failedJobId", (job.id = retry.failed_job_id) IS TRUE AS "isFailureRecorded"
   FROM milestones m
   JOIN agreements a ON a.id = m.agreement_id
-  CROSS JOIN concat('release:', m.id) AS job_key
+  LEFT JOIN decisions decision ON decision.milestone_id = m.id
+  CROSS JOIN concat(CASE WHEN decision.outcome IS NULL THEN 'release:' ELSE 'resolve:' END, m.id) AS job_key
   LEFT JOIN payout_retries retry ON retry.milestone_id = m.id
   LEFT JOIN LATERAL (SELECT * FROM operator_jobs WHERE key = job_key ORDER BY id DESC LIMIT 1) job ON true
-  WHERE m.status = 'Delivered' AND m.review_ends_at <= $1 AND a.auto_release
+  WHERE (m.status = 'Disputed' OR (m.status = 'Delivered' AND m.review_ends_at <= $1))
+    AND (decision.outcome IS NOT NULL OR (m.status = 'Delivered' AND a.auto_release))
     AND (job.id IS NULL OR job.status = 'Failed')
     AND (retry.next_attempt_at IS NULL OR retry.next_attempt_at <= $2)
     AND NOT EXISTS (SELECT FROM transactions t WHERE t.milestone_id = m.id AND t.status = 'Pending')
   ORDER BY job.id IS NOT NULL, retry.next_attempt_at NULLS FIRST, m.review_ends_at
   LIMIT $3`;
 
-/** Returns the automatic releases that need an attempt now: not started, or failed and past their backoff. */
+/** Returns the automatic releases that have not started, and the failed releases and decisions past their backoff. */
 export function findDuePayouts(manager: EntityManager, networkTime: Date): Promise<DuePayout[]> {
   return manager.query(DUE_PAYOUTS_SQL, [networkTime, new Date(), BATCH_SIZE]);
 }

@@ -12,7 +12,7 @@ const PAYOUT_PROBLEMS: Record<ReceiveProblem, PayoutProblem> = {
 };
 
 /**
- * Returns what, in the latest ledger, stops the provider from being paid; null if nothing does.
+ * Returns what, in the latest ledger, stops the recipient from being paid; null if nothing does.
  * "superseded" means that another call settled or disputed the milestone, and the indexer is behind.
  */
 export async function findPayoutProblem(
@@ -22,9 +22,10 @@ export async function findPayoutProblem(
   const amount = BigInt(payout.amount);
   const [[escrow], holding] = await Promise.all([
     ledger.getEscrowSnapshots([payout]),
-    fetchHolding(ledger, payout.provider, payout.assetId),
+    fetchHolding(ledger, payout[payout.recipient], payout.assetId),
   ]);
-  if (escrow?.storage.milestones[payout.milestoneIndex]?.status !== 'Delivered') return 'superseded';
+  if (escrow?.storage.milestones[payout.milestoneIndex]?.status !== payout.milestoneStatus)
+    return 'superseded';
   if (!escrow.balance.isAuthorized || escrow.balance.amount < amount) return 'escrowFrozen';
   // Such a transfer creates a missing account.
   if (payout.assetId === NATIVE_ASSET_ID && amount >= MIN_STARTING_BALANCE) return null;

@@ -79,6 +79,8 @@ export const milestoneSchema = z.object({
   /** The party who has yet to add a statement to the other's open dispute. */
   disputeRespondent: z.enum(ROLES).nullable(),
   payoutProblem: payoutProblemSchema.nullable(),
+  /** The party whose payout has `payoutProblem`. */
+  payoutRecipient: z.enum(ROLES).nullable(),
   settledAt: instantSchema.nullable(),
   /** null while unsettled, and when the event was lost to RPC retention. */
   settledBy: settlementActionSchema.nullable(),

@@ -31,7 +31,7 @@ export function DecisionForm({ detail }: { detail: CaseDetail }): ReactNode {
     <>
       {failedDecision && (
         <Notice role="alert" tone="danger" title={`${failedDecision.outcome} failed`}>
-          {failedDecision.failureMessage}
+          {failedDecision.failureMessage} The server keeps retrying this decision unless you replace it.
         </Notice>
       )}
       <form noValidate onSubmit={handleSubmit((values) => setDraft(values))}>

@@ -11,7 +11,7 @@ import type {
 import { EntityManager } from 'typeorm';
 import { MilestoneEntity } from '../../agreements/milestone.entity.ts';
 import { type CodeContext, OneTimeCodesService } from '../../auth/one-time-codes.service.ts';
-import { acquireTransactionLock } from '../../database/advisory-lock.ts';
+import { PayoutRetryEntity } from '../../payouts/payout-retry.entity.ts';
 import { NetworkClock } from '../../stellar/network-clock.ts';
 import {
   type NewOperatorJob,
@@ -104,13 +104,17 @@ export class DecisionsService {
     const job = buildResolveJob(detail, outcome);
     await this.manager.transaction(async (transaction) => {
       // Of two concurrent decisions, the second waits here and then finds the first one's job.
-      await acquireTransactionLock(transaction, job.key);
-      const [latestJob] = (await this.operatorJobs.findLatestJobs([job.key], transaction)).values();
+      const latestJob = await this.operatorJobs.lockLatestJob(transaction, job.key);
       if (latestJob && latestJob.status !== 'Failed') throw createAlreadyDecidedError();
 
       await this.operatorJobs.enqueueJobs([job], transaction);
       await transaction.upsert(DecisionEntity, { milestoneId, outcome, adminEmail }, ['milestoneId']);
-      await transaction.update(MilestoneEntity, { id: milestoneId }, { adminNote: note });
+      await transaction.update(
+        MilestoneEntity,
+        { id: milestoneId },
+        { adminNote: note, payoutProblem: null, payoutRecipient: null },
+      );
+      await transaction.delete(PayoutRetryEntity, { milestoneId });
       await this.audit.recordAction(transaction, {
         actor: adminEmail,
         action: 'decision.submitted',

@@ -52,6 +52,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
         delivery_hash text,
         dispute_respondent text,
         payout_problem text,
+        payout_recipient text,
         admin_note text,
         settled_at timestamptz(3),
         settled_by text,
@@ -62,6 +63,7 @@ export class CreateAgreementsTables1799366400003 implements MigrationInterface {
         INCLUDE (amount, status, deadline, review_ends_at, dispute_respondent);
       CREATE INDEX milestones_pending_idx ON milestones (deadline) WHERE status = 'Pending';
       CREATE INDEX milestones_delivered_idx ON milestones (review_ends_at) WHERE status = 'Delivered';
+      CREATE INDEX milestones_disputed_idx ON milestones (id) WHERE status = 'Disputed';
 
       CREATE TABLE agreement_events (
         id bigserial PRIMARY KEY,

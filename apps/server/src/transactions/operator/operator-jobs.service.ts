@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Any, EntityManager } from 'typeorm';
+import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import { OperatorJobEntity } from './operator-job.entity.ts';
 
 export type NewOperatorJob = Pick<OperatorJobEntity, 'key' | 'request'>;
@@ -17,6 +18,20 @@ export class OperatorJobsService {
        ON CONFLICT DO NOTHING`,
       [JSON.stringify(jobs)],
     );
+  }
+
+  /** Queues the request of the job `failedJobId` again, unless a later job with its `key` has replaced it. */
+  async retryJob(failedJobId: string, key: string): Promise<void> {
+    await this.manager.transaction(async (transaction) => {
+      const latestJob = await this.lockLatestJob(transaction, key);
+      if (latestJob?.id === failedJobId) await this.enqueueJobs([latestJob], transaction);
+    });
+  }
+
+  /** Returns the most recent job of `key`. Other callers with that key wait until `transaction` ends. */
+  async lockLatestJob(transaction: EntityManager, key: string): Promise<OperatorJobEntity | undefined> {
+    await acquireTransactionLock(transaction, key);
+    return (await this.findLatestJobs([key], transaction)).get(key);
   }
 
   /** Returns the most recent job of each key that has one. */

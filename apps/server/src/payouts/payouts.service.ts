@@ -16,12 +16,13 @@ import { getRetryDelayMs, shouldNotifyParties } from './retry-policy.ts';
 const MAX_RETRIES_PER_RUN = 20;
 
 /**
- * Queues `release_milestone` for each milestone whose review has ended. The job key prevents a second
- * transaction, the contract prevents a second payment, and the indexer records the result.
+ * Queues `release_milestone` for each milestone whose review has ended, and retries failed releases and
+ * decisions. The job key prevents a second transaction, the contract prevents a second payment, and the
+ * indexer records the result.
  */
 @Injectable()
-export class AutoReleaseService implements OnModuleInit {
-  private readonly logger = new Logger(AutoReleaseService.name);
+export class PayoutsService implements OnModuleInit {
+  private readonly logger = new Logger(PayoutsService.name);
 
   constructor(
     private readonly manager: EntityManager,
@@ -33,10 +34,10 @@ export class AutoReleaseService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.tasks.register({ name: 'auto-release', run: () => this.releaseDuePayouts() });
+    this.tasks.register({ name: 'payouts', run: () => this.startDuePayouts() });
   }
 
-  private async releaseDuePayouts(): Promise<void> {
+  private async startDuePayouts(): Promise<void> {
     const latestLedger = this.clock.getLatestLedger();
     if (!latestLedger) return;
     const payouts = await findDuePayouts(this.manager, latestLedger.closeTime);
@@ -59,7 +60,7 @@ export class AutoReleaseService implements OnModuleInit {
   private async retryPayout(payout: FailedPayout): Promise<void> {
     const problem = await findPayoutProblem(this.ledger, payout);
     if (problem === 'superseded') return this.recordFailure(payout, null);
-    if (!problem && payout.isFailureRecorded) return this.enqueueReleases([payout]);
+    if (!problem && payout.isFailureRecorded) return this.jobs.retryJob(payout.failedJobId, payout.jobKey);
     if (!payout.isFailureRecorded) {
       this.logger.warn('Automatic release failed', { operatorJobId: payout.failedJobId, problem });
     }
@@ -73,8 +74,8 @@ export class AutoReleaseService implements OnModuleInit {
     await this.manager.transaction(async (transaction) => {
       const { affected } = await transaction.update(
         MilestoneEntity,
-        { id: milestoneId, status: 'Delivered' },
-        { payoutProblem },
+        { id: milestoneId, status: payout.milestoneStatus },
+        { payoutProblem, payoutRecipient: payoutProblem && payout.recipient },
       );
       await transaction.upsert(PayoutRetryEntity, { milestoneId, failedJobId, attemptCount, nextAttemptAt }, [
         'milestoneId',
@@ -83,8 +84,8 @@ export class AutoReleaseService implements OnModuleInit {
       const recipients = [payout.client, payout.provider];
       await this.notifications.notify(transaction, {
         type: 'payoutFailed',
-        // A payout that goes on to fail for another reason is reported again.
-        occurrenceId: payoutProblem,
+        // A payout that goes on to fail for another reason or recipient is reported again.
+        occurrenceId: `${payout.recipient}:${payoutProblem}`,
         agreementId,
         milestoneId,
         recipients,
