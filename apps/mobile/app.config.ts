@@ -5,6 +5,7 @@ const LIGHT_BACKGROUND = '#F2F2F7';
 const DARK_BACKGROUND = '#0D0D0F';
 const CAMERA_PERMISSION = 'Tramo uses the camera to scan QR codes and to photograph evidence.';
 const PHOTOS_PERMISSION = 'Tramo attaches the photos that you choose as evidence.';
+const SAVE_PHOTO_PERMISSION = 'Tramo saves the images that you choose to your photos.';
 const FACE_ID_PERMISSION = 'Tramo uses Face ID to unlock your wallet and to confirm payments.';
 
 // The server hosts the share links and both association files. The systems verify them over HTTPS only.
@@ -25,6 +26,8 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: false,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // The share sheet's "Save Image" needs this.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_PERMISSION },
   },
   android: {
     package: APPLICATION_ID,
@@ -47,6 +50,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // iOS 27 ends an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
