@@ -5,7 +5,7 @@ import { queryClient } from '../services/api/query-client';
 import type { PushEvent } from '../services/device/types';
 import { getServices } from '../services/registry';
 import { takeNewNotifications } from '../stores/alert-store';
-import { runSystemPrompt, useLockStore } from '../stores/lock-store';
+import { useLockStore } from '../stores/lock-store';
 import { useLatestNotificationsQuery } from './use-notifications';
 import { useProfileMutation, useProfileQuery } from './use-profile';
 import { useSession } from './use-session';
@@ -36,9 +36,11 @@ export function usePush(): void {
     if (isLocked || isRegisteredRef.current === areAlertsEnabled) return;
     isRegisteredRef.current = areAlertsEnabled;
     if (!areAlertsEnabled) return;
-    void runSystemPrompt(getServices().push.register).then((pushToken) => {
-      if (pushToken) updateProfile({ pushToken });
-    });
+    void getServices()
+      .push.register()
+      .then((pushToken) => {
+        if (pushToken) updateProfile({ pushToken });
+      });
   }, [areAlertsEnabled, isLocked, updateProfile]);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppStage } from '../../hooks/use-app-stage';
@@ -27,7 +27,8 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
   const cancelPin = pinRequest && !isLocked ? () => pinRequest.resolve(null) : undefined;
 
   useEffect(() => {
-    if (isLocked) void unlockApp();
+    // On Android, a prompt that starts in the background never settles and blocks every later one.
+    if (isLocked && AppState.currentState !== 'background') void unlockApp();
   }, [isLocked]);
 
   // The cover leaves the field focused, so that typing resumes after the user has fetched a code or an address.

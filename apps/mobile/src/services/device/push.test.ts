@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { useLockStore } from '../../stores/lock-store';
 import { push } from './push';
 
 jest.mock('expo-notifications', () => ({
@@ -32,6 +33,18 @@ it('returns null if the build has no push credentials', async () => {
   notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('FirebaseApp is not initialized'));
 
   expect(await push.register()).toBeNull();
+});
+
+it('does not extend the auto-lock timeout while it waits for the token', async () => {
+  let promptCount;
+  notifications.getDevicePushTokenAsync.mockImplementationOnce(async () => {
+    promptCount = useLockStore.getState().systemPromptCount;
+    return { type: 'ios', data: 'device-token' };
+  });
+
+  await push.register();
+
+  expect(promptCount).toBe(0);
 });
 
 it('reports the alert that launched the app', () => {

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { runSystemPrompt } from '../../stores/lock-store';
 import type { PushEvent, PushService } from './types';
 
 const CHANNEL_ID = 'agreements';
@@ -23,7 +24,7 @@ export const push: PushService = {
       name: 'Agreements',
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
+    const { granted } = await runSystemPrompt(Notifications.requestPermissionsAsync);
     if (!granted) return null;
     try {
       return String((await Notifications.getDevicePushTokenAsync()).data);
