@@ -17,6 +17,16 @@ test('a wrong code shows "Code invalid", and a resent code signs in', async ({ o
   await expect(getButton(page, 'Receive')).toBeVisible();
 });
 
+test('a code typed in Arabic digits signs in', async ({ openPhone, stack }) => {
+  const page = await openPhone();
+  await createWallet(page);
+  const code = await requestCode(page, stack);
+
+  await getField(page, 'Sign-in code').fill(code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]!));
+
+  await expect(getButton(page, 'Receive')).toBeVisible();
+});
+
 test('a malformed email gets its message beside the field', async ({ openPhone }) => {
   const page = await openPhone();
   await createWallet(page);

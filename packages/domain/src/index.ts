@@ -9,6 +9,7 @@ export * from './availability.ts';
 export * from './availability-text.ts';
 export * from './challenge.ts';
 export * from './countries.ts';
+export * from './digits.ts';
 export * from './evidence.ts';
 export * from './fees.ts';
 export * from './fiat.ts';

@@ -1,7 +1,7 @@
 import { getCountryName } from '@tramo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '../../src/components/connection/connection-banner';
 import { OnboardingProgress } from '../../src/components/onboarding/onboarding-progress';
@@ -19,6 +19,8 @@ export default function SignInScreen(): ReactNode {
   const isCountryMissing = isFirstSignIn && !country;
 
   function sendCode(): void {
+    // The next screen's KeyboardAvoidingView ignores a keyboard that is already open.
+    Keyboard.dismiss();
     if (!isCountryMissing) request.mutate(email, { onSuccess: () => router.navigate('/sign-in/code') });
   }
 

@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@tramo/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -38,11 +39,12 @@ export function CodeField({ value, error, onChangeText }: CodeFieldProps): React
         <TextInput
           aria-label="Sign-in code"
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           keyboardType="number-pad"
           value={value}
-          onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) =>
+            onChangeText(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
+          }
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.transparent }]}
         />
       </Shake>
