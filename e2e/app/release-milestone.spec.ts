@@ -12,7 +12,13 @@ import { addGracePeriod, getAssetCode, toEpochMs, toStroops } from '@tramo/domai
 import { deriveSeed } from '@tramo/stellar';
 import { buildCallOperation } from '../api/support/escrow-operations.ts';
 import { SdkClient } from '../api/support/sdk-client.ts';
-import { getStatusPill, linkToAgreement, linkToMilestone, trackBalance } from '../support/agreements.ts';
+import {
+  getStatusPill,
+  linkToAgreement,
+  linkToMilestone,
+  trackBalance,
+  postponeAutoRelease,
+} from '../support/agreements.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { getButton, getPhoneLog, getText, pressButton } from '../support/phone.ts';
@@ -71,11 +77,7 @@ test('the provider claims a due payment that the server has not released', async
   const { provider, agreement } = await createDeliveredAgreement(stack);
   const milestone = getMilestone(agreement);
   const getProviderGain = trackBalance(stack, provider);
-  await stack.database.query(
-    `INSERT INTO payout_retries (milestone_id, failed_job_id, attempt_count, next_attempt_at)
-     VALUES ($1, 0, 1, now() + interval '1 day')`,
-    [milestone.id],
-  );
+  await postponeAutoRelease(stack, milestone.id);
   stack.network.advanceTimeTo(milestone.reviewEndsAt!);
   const page = await openPhone(linkToMilestone(provider, agreement));
 

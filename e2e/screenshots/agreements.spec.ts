@@ -6,6 +6,7 @@ import {
   createFundedAgreement,
   EURC,
   getMilestone,
+  readBody,
   USDC,
 } from '@tramo/dev-stack';
 import { toStroops } from '@tramo/domain';
@@ -46,8 +47,39 @@ test('list', async ({ stack, openPhone }) => {
   await parties.provider.performAction('recordDelivery', agreement, { index: 1 });
   await page.reload();
   await captureScene(page, 'list', 'Review within');
+  await pressButton(page, /^Café/);
+  await getProtectedBadge(page).waitFor();
   await page.context().setOffline(true);
+  await captureScene(page, 'offline', 'You’re offline');
+  await pressButton(page, 'Review delivery');
+  await captureScene(page, 'milestone-offline', 'You’re offline');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await captureScene(page, 'list-offline', 'You’re offline');
+});
+
+test('closed list', async ({ stack, openPhone }) => {
+  const parties = await createParties(stack);
+  const draft = await createDraftAgreement(stack, { ...parties, title: 'Menu photography' });
+  await readBody(parties.client.http.post(`/agreements/${draft.agreement.id}/cancel`));
+  const { agreement } = await createDeliveredAgreement(stack, { ...parties, milestones: [{}] });
+  await parties.client.performAction('approve', agreement);
+  const page = await openPhone({ user: parties.client, path: '/agreements' });
+  await page.getByRole('tab', { name: 'Closed' }).click();
+  await captureScene(page, 'list-closed', 'Completed');
+});
+
+test('list loading and error', async ({ stack, openPhone }) => {
+  const urlPattern = `${stack.apiUrl}/agreements?*`;
+  const page = await openPhone({
+    user: await stack.createUser(),
+    path: '/agreements',
+    beforeLaunch: (newPage) => newPage.route(urlPattern, () => undefined),
+  });
+  await captureScene(page, 'list-loading', 'Awaiting me');
+  await page.route(urlPattern, (route) => route.abort());
+  await page.reload();
+  await captureScene(page, 'list-error', 'This didn’t load');
 });
 
 test('new agreement', async ({ stack, openPhone }) => {

@@ -8,7 +8,13 @@ import {
   type TestStack,
 } from '@tramo/dev-stack';
 import { addDays, addGracePeriod } from '@tramo/domain';
-import { attachFiles, linkToMilestone, pauseUploads, UPLOAD_URL_PATTERN } from '../support/agreements.ts';
+import {
+  attachFiles,
+  linkToMilestone,
+  pauseUploads,
+  postponeAutoRelease,
+  UPLOAD_URL_PATTERN,
+} from '../support/agreements.ts';
 import { test, type OpenPhone } from '../support/fixtures.ts';
 import { getField } from '../support/onboarding.ts';
 import { getButton, pressButton, setControls } from '../support/phone.ts';
@@ -39,6 +45,9 @@ test('delivery, dispute and decision', async ({ stack, openPhone }) => {
   );
   const darkLogo = await createSampleImage('dark-logo.png', '#7A3E1D', '#F3E4CF');
   await captureBothRoles('pending', 'to deliver');
+  await pressButton(providerPage, /^Refund 500/);
+  await captureScene(providerPage, 'review-refund', 'Network fee');
+  await pressButton(providerPage, 'Back');
   await provider.performAction('recordDelivery', agreement, {
     index,
     text: 'Both versions are attached, with the warmer brown you picked.',
@@ -60,6 +69,9 @@ test('delivery, dispute and decision', async ({ stack, openPhone }) => {
   await pauseUploads(clientPage);
   await attachFiles(clientPage, 'PDF', [await createSamplePdf('brief.pdf')]);
   await captureScene(clientPage, 'dispute-form', 'No need to wait');
+  await pressButton(clientPage, /^Continue/);
+  await captureScene(clientPage, 'review-dispute', 'Network fee');
+  await pressButton(clientPage, 'Back');
   await pressButton(clientPage, 'Back');
 
   await client.performAction('openDispute', agreement, { index, text, files: [darkLogo] });
@@ -117,10 +129,22 @@ test('overdue review and approval', async ({ stack, openPhone }) => {
 });
 
 test('overdue delivery', async ({ stack, openPhone }) => {
-  const { agreement, captureBothRoles } = await openMilestone(stack, openPhone);
+  const { agreement, clientPage, captureBothRoles } = await openMilestone(stack, openPhone);
   const { deadline } = getMilestone(agreement, index);
   stack.network.advanceTimeTo(addDays(deadline, 2));
   await captureBothRoles('late', 'Without a delivery by');
   stack.network.advanceTimeTo(addGracePeriod(deadline));
   await captureBothRoles('undelivered', 'Not delivered in time');
+  await pressButton(clientPage, 'Take back 500 USDC');
+  await captureScene(clientPage, 'review-reclaim', 'Network fee');
+});
+
+test('claim', async ({ stack, openPhone }) => {
+  const { provider, agreement, providerPage, captureBothRoles } = await openMilestone(stack, openPhone);
+  const milestone = getMilestone(await provider.performAction('recordDelivery', agreement, { index }), index);
+  await postponeAutoRelease(stack, milestone.id);
+  stack.network.advanceTimeTo(milestone.reviewEndsAt!);
+  await captureBothRoles('due', 'The payment is due');
+  await pressButton(providerPage, 'Claim 500 USDC');
+  await captureScene(providerPage, 'review-claim', 'Network fee');
 });

@@ -3,6 +3,7 @@ import { captureScreen } from '../support/capture.ts';
 import { test } from '../support/fixtures.ts';
 import { fillBackupCheck, getField, signOut } from '../support/onboarding.ts';
 import { approveUnlock, getButton, getHeading, getText, pressButton } from '../support/phone.ts';
+import { captureScene } from './capture-scene.ts';
 
 test('settings', async ({ openPhone, stack }) => {
   const user = await stack.createUser({
@@ -61,6 +62,21 @@ test('notifications', async ({ openPhone, stack }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'notifications/filled');
+  await page.context().setOffline(true);
+  await captureScene(page, 'notifications/offline', 'You’re offline');
+});
+
+test('notifications loading and error', async ({ openPhone, stack }) => {
+  const urlPattern = `${stack.apiUrl}/notifications*`;
+  const page = await openPhone({
+    user: await stack.createUser(),
+    path: '/notifications',
+    beforeLaunch: (newPage) => newPage.route(urlPattern, () => undefined),
+  });
+  await captureScene(page, 'notifications/loading', 'Notifications');
+  await page.route(urlPattern, (route) => route.abort());
+  await page.reload();
+  await captureScene(page, 'notifications/error', 'This didn’t load');
 });
 
 test('errors', async ({ openPhone, stack }) => {

@@ -10,6 +10,7 @@ import {
   setAppState,
   setControls,
 } from '../support/phone.ts';
+import { captureScene } from './capture-scene.ts';
 
 test('lock and recovery', async ({ openPhone, stack }) => {
   const page = await openPhone({ user: await stack.createUser(), controls: { skipsLockScreen: false } });
@@ -41,4 +42,15 @@ test('PIN', async ({ openPhone, stack }) => {
   await enterDigits(page, '0'.repeat(27));
   await getText(page, 'Too many wrong PINs').waitFor();
   await captureScreen(page, 'unlock/pin-lockout');
+});
+
+test('change PIN', async ({ openPhone, stack }) => {
+  const page = await openPhone({ user: await stack.createUser(), pin: '482913', path: '/settings/pin' });
+  await enterDigits(page, '482913');
+  await captureScene(page, 'unlock/change-pin', 'Change your PIN');
+  await pressButton(page, 'Unlock to continue');
+  await enterDigits(page, '482913');
+  await captureScene(page, 'unlock/change-pin-new', 'Choose a new PIN');
+  await enterDigits(page, '731842731842');
+  await captureScene(page, 'unlock/change-pin-saved', 'PIN changed');
 });

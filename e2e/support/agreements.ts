@@ -73,3 +73,11 @@ export function trackBalance(stack: TestStack, user: ApiUser, assetId: string = 
   const initialBalance = stack.network.getBalance(user.publicKey, assetId);
   return () => stack.network.getBalance(user.publicKey, assetId) - initialBalance;
 }
+
+export async function postponeAutoRelease(stack: TestStack, milestoneId: string) {
+  await stack.database.query(
+    `INSERT INTO payout_retries (milestone_id, failed_job_id, attempt_count, next_attempt_at)
+     VALUES ($1, 0, 1, now() + interval '1 day')`,
+    [milestoneId],
+  );
+}
