@@ -13,7 +13,7 @@ const SMTP_FAULT_RATES = { timeout: 1, dropResponse: 1, reject: 8 };
 /** Breaks the RPC server, the SMTP server, database connections and server processes until stopped. */
 export class FaultInjector {
   readonly faultCounts: Record<string, number> = {};
-  /** The last output of each server process that exited without being killed. */
+  /** The output, apart from its JSON log, of each server process that exited without being killed. */
   readonly crashLogs: string[] = [];
   private readonly randomValues: Iterator<number>;
   private isRunning = false;
@@ -59,7 +59,7 @@ export class FaultInjector {
       await this.dropDatabaseConnections();
       await sleep(PROCESS_FAULT_INTERVAL_MS);
       for (const crashed of this.listStoppedServers())
-        this.crashLogs.push(crashed.outputLines.slice(-40).join('\n'));
+        this.crashLogs.push(crashed.outputLines.filter((line) => !line.startsWith('{"')).join('\n'));
       await this.servers[round % this.servers.length]!.stop('SIGKILL');
       this.countFault('process killed');
       await Promise.all(this.listStoppedServers().map((server) => server.start()));

@@ -1,9 +1,11 @@
 import { type BeforeApplicationShutdown, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { run, runMigrations, type Runner, type RunnerOptions, Logger as WorkerLogger } from 'graphile-worker';
+import type { Pool } from 'pg';
 import { EntityManager } from 'typeorm';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
 import { acquireTransactionLock } from '../database/advisory-lock.ts';
+import { createPool } from '../database/create-pool.ts';
 import { type Mail, MailService } from '../mail/mail.service.ts';
 import { TasksService } from '../tasks/tasks.service.ts';
 
@@ -19,6 +21,8 @@ const RECOVERY_INTERVAL_MS = 5_000;
 @Injectable()
 export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown {
   private readonly logger = new Logger(MailQueueService.name);
+  /** graphile-worker's own pool loses its error listener when a runner stops, while connections are still open. */
+  private readonly pool: Pool;
   private runner: Runner | undefined;
 
   constructor(
@@ -26,7 +30,10 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
     private readonly manager: EntityManager,
     private readonly mail: MailService,
     private readonly tasks: TasksService,
-  ) {}
+  ) {
+    // One connection listens for new jobs.
+    this.pool = createPool(config, 'tramo-mail', { max: CONCURRENCY + 1 });
+  }
 
   async onModuleInit(): Promise<void> {
     await this.manager.transaction(async (transaction) => {
@@ -44,6 +51,7 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
   /** Runs after the tasks have stopped, so none of them restarts the worker. */
   async beforeApplicationShutdown(): Promise<void> {
     await this.runner?.stop();
+    await this.pool.end();
   }
 
   /** The emails are sent only if `transaction` commits. */
@@ -72,9 +80,8 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
 
   private getWorkerOptions(): RunnerOptions {
     return {
-      connectionString: this.config.DATABASE_URL,
+      pgPool: this.pool,
       concurrency: CONCURRENCY,
-      maxPoolSize: CONCURRENCY,
       noHandleSignals: true,
       parsedCronItems: [],
       taskList: { [JOB_NAME]: (payload) => this.mail.sendMail(payload as Mail) },

@@ -1,7 +1,8 @@
-import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { Pool } from 'pg';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import type { Pool } from 'pg';
 import { InjectConfig } from '../config/config.module.ts';
 import type { Config } from '../config/config.ts';
+import { createPool } from '../database/create-pool.ts';
 import { CONNECTION_TIMEOUT_MS } from '../database/database.module.ts';
 
 /**
@@ -10,20 +11,14 @@ import { CONNECTION_TIMEOUT_MS } from '../database/database.module.ts';
  */
 @Injectable()
 export class TaskLockService implements OnApplicationShutdown {
-  private readonly logger = new Logger(TaskLockService.name);
   private readonly pool: Pool;
 
   constructor(@InjectConfig() config: Config) {
-    this.pool = new Pool({
-      connectionString: config.DATABASE_URL,
-      application_name: 'tramo-task-locks',
+    this.pool = createPool(config, 'tramo-task-locks', {
       max: 1,
       idleTimeoutMillis: 0,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: CONNECTION_TIMEOUT_MS,
     });
-    this.pool.on('error', (error) => this.logger.warn(`Lock connection lost: ${error.message}`));
   }
 
   /** Runs `action` unless another process holds the lock of `taskName`. */
