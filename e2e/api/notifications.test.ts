@@ -190,6 +190,25 @@ describe('notification emails', () => {
     expect((await waitForEmail(stack, client, 'Agreement accepted')).text).toContain('Fund it');
   });
 
+  it('keeps sending after the worker lost the connection of its first query', async () => {
+    const { client, provider, agreement } = await createDraftAgreement(stack);
+    stack.mail.selectFault = () => 'reject';
+    await provider.acceptAgreement(agreement);
+    await stack.server.stop();
+    stack.mail.selectFault = () => null;
+    const connection = await stack.database.connect();
+    await connection.query('BEGIN; LOCK graphile_worker._private_tasks IN SHARE MODE');
+    await stack.server.start();
+
+    await waitUntil('the blocked query is terminated', async () => {
+      const { rowCount } = await stack.database.query(`${DROP_CONNECTIONS_SQL} AND wait_event = 'relation'`);
+      return rowCount !== 0;
+    });
+    connection.release(true);
+
+    expect((await waitForEmail(stack, client, 'Agreement accepted')).text).toContain('Fund it');
+  });
+
   it('sends an email whose process was killed while sending it', async () => {
     const client = await startStalledEmail();
 

@@ -1,5 +1,13 @@
-import { type BeforeApplicationShutdown, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { run, runMigrations, type Runner, type RunnerOptions, Logger as WorkerLogger } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { Injectable, Logger, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
+import {
+  runMigrations,
+  type RunOnceOptions,
+  runTaskListOnce,
+  type WorkerEvents,
+  Logger as WorkerLogger,
+} from 'graphile-worker';
+import pMap from 'p-map';
 import type { Pool } from 'pg';
 import { EntityManager } from 'typeorm';
 import { InjectConfig } from '../config/config.module.ts';
@@ -17,30 +25,35 @@ const MAX_ATTEMPTS = 100;
 const LOCK_TIMEOUT_SECONDS = 45;
 const RECOVERY_INTERVAL_MS = 5_000;
 
-/** Delivers emails at least once, as graphile-worker jobs. */
+/**
+ * Delivers emails at least once, as graphile-worker jobs. A repeating task runs them, because the
+ * library's continuous runner (0.17) can stall or end the process when database connections are lost.
+ */
 @Injectable()
-export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown {
+export class MailQueueService implements OnModuleInit, OnApplicationShutdown {
   private readonly logger = new Logger(MailQueueService.name);
-  /** graphile-worker's own pool loses its error listener when a runner stops, while connections are still open. */
   private readonly pool: Pool;
-  private runner: Runner | undefined;
+  private workerOptions = this.createWorkerOptions();
 
   constructor(
-    @InjectConfig() private readonly config: Config,
+    @InjectConfig() config: Config,
     private readonly manager: EntityManager,
     private readonly mail: MailService,
     private readonly tasks: TasksService,
   ) {
-    // One connection listens for new jobs.
-    this.pool = createPool(config, 'tramo-mail', { max: CONCURRENCY + 1 });
+    this.pool = createPool(config, 'tramo-mail', { max: CONCURRENCY });
   }
 
   async onModuleInit(): Promise<void> {
     await this.manager.transaction(async (transaction) => {
       await acquireTransactionLock(transaction, 'mail-queue-migrations');
-      await runMigrations(this.getWorkerOptions());
+      await runMigrations({ ...this.workerOptions, pgPool: this.pool });
     });
-    this.tasks.register({ name: 'mail-worker', isPerProcess: true, run: () => this.startWorkerIfStopped() });
+    this.tasks.register({
+      name: 'mail-worker',
+      isPerProcess: true,
+      run: (signal) => this.sendDueMails(signal),
+    });
     this.tasks.register({
       name: 'mail-recovery',
       intervalMs: RECOVERY_INTERVAL_MS,
@@ -48,9 +61,7 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
     });
   }
 
-  /** Runs after the tasks have stopped, so none of them restarts the worker. */
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+  async onApplicationShutdown(): Promise<void> {
     await this.pool.end();
   }
 
@@ -62,11 +73,29 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
     );
   }
 
-  /** graphile-worker stops when it cannot store a job's result, as during a database outage. */
-  private async startWorkerIfStopped(): Promise<void> {
-    if (this.runner) return;
-    this.runner = await run(this.getWorkerOptions());
-    this.runner.events.once('stop', () => (this.runner = undefined));
+  /** Starts one worker per due job, up to CONCURRENCY. */
+  private async sendDueMails(signal: AbortSignal): Promise<void> {
+    const dueJobs = await this.manager.query<unknown[]>(
+      `SELECT FROM graphile_worker.jobs
+       WHERE run_at <= now() AND locked_at IS NULL AND attempts < max_attempts LIMIT $1`,
+      [CONCURRENCY],
+    );
+    await pMap(dueJobs, () => this.runWorker(signal), { stopOnError: false });
+  }
+
+  /** Sends emails until none is due or `signal` aborts. */
+  private async runWorker(signal: AbortSignal): Promise<void> {
+    const client = await this.pool.connect();
+    const taskList = { [JOB_NAME]: (payload: unknown) => this.mail.sendMail(payload as Mail) };
+    const worker = runTaskListOnce(this.workerOptions, taskList, client);
+    const stopWorker = (): void => void worker.gracefulShutdown();
+    signal.addEventListener('abort', stopWorker);
+    try {
+      await worker.promise;
+    } finally {
+      signal.removeEventListener('abort', stopWorker);
+      client.release();
+    }
   }
 
   /** graphile-worker itself waits 4 hours, which is a sixth of the shortest review period. */
@@ -78,13 +107,13 @@ export class MailQueueService implements OnModuleInit, BeforeApplicationShutdown
     );
   }
 
-  private getWorkerOptions(): RunnerOptions {
+  private createWorkerOptions(): RunOnceOptions {
+    const events: WorkerEvents = new EventEmitter();
+    // graphile-worker caches its first query per options object, even if that query failed.
+    events.once('worker:getJob:error', () => (this.workerOptions = this.createWorkerOptions()));
     return {
-      pgPool: this.pool,
-      concurrency: CONCURRENCY,
+      events,
       noHandleSignals: true,
-      parsedCronItems: [],
-      taskList: { [JOB_NAME]: (payload) => this.mail.sendMail(payload as Mail) },
       // Without batching, a database error while a job's result is stored is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new WorkerLogger(() => (level, message) => {
