@@ -47,6 +47,7 @@ test.describe('availability', () => {
       /EURC.*Not offered in Mexico/,
       /Send.*Not offered on Android/,
       /Remittances.*No partner has funds/,
+      /Cash withdrawal.*Not offered on Android/,
       /Local services.*No partner serves Mexico/,
     ]);
   });

@@ -171,7 +171,7 @@ test('funding', async ({ stack, openPhone }) => {
   await provider.performAction('recordDelivery', agreement, { index: 1 });
   await captureBothRoles('in-review', 'Released ·');
   await client.performAction('openDispute', agreement, { index: 1 });
-  await captureBothRoles('disputed', 'With the administrator');
+  await captureBothRoles('disputed', 'Disputed ·');
 
   await client.performAction('approve', agreement, { index: 1 });
   await provider.performAction('refund', agreement, { index: 2 });
