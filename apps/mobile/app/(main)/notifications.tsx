@@ -5,10 +5,12 @@ import { ConnectionBanner } from '../../src/components/connection/connection-ban
 import { NotificationList } from '../../src/components/notifications/notification-list';
 import { SignInRequired } from '../../src/components/sign-in/sign-in-required';
 import { IconButton, Screen } from '../../src/components/ui';
+import { useNotificationsQuery } from '../../src/hooks/use-notifications';
 import { useSession } from '../../src/hooks/use-session';
 
 export default function NotificationsScreen(): ReactNode {
   const { isSignedIn } = useSession();
+  const { dataUpdatedAt } = useNotificationsQuery();
   return (
     <Screen
       title="Notifications"
@@ -21,7 +23,7 @@ export default function NotificationsScreen(): ReactNode {
         />
       }
     >
-      <ConnectionBanner />
+      <ConnectionBanner updatedAt={dataUpdatedAt} />
       {isSignedIn ? <NotificationList /> : <SignInRequired message="Sign in to see your notifications." />}
     </Screen>
   );

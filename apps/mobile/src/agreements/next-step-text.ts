@@ -85,7 +85,7 @@ const STEP_TEXTS: Record<NextStepKind, (values: StepValues) => NextStepText> = {
   respond: (values) =>
     values.isViewerTurn
       ? {
-          summary: 'Respond to the dispute',
+          summary: 'Your turn to respond',
           title: 'Your turn to respond',
           detail: `The ${getOtherRole(values.role)} opened a dispute. An administrator can decide at any time`,
         }

@@ -32,7 +32,9 @@ export function NextMilestoneAction({ agreement, step }: NextMilestoneActionProp
   }
 
   const hasButtons = listMilestoneButtons(agreement, milestone, context).length > 0;
-  if (role === 'provider' && step.kind !== 'decide' && hasButtons) {
+  // Beside a delivery in review, "Record delivery" would read as if that one had not been recorded.
+  const hasOtherDelivery = milestones.some((other) => other !== milestone && other.status === 'Delivered');
+  if (role === 'provider' && milestone.status !== 'Disputed' && hasButtons && !hasOtherDelivery) {
     return <MilestoneButtons agreement={agreement} milestone={milestone} />;
   }
   const disputedMilestone = milestones.find(({ status }) => status === 'Disputed');
