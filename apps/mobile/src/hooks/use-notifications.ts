@@ -38,6 +38,7 @@ export function useNotificationsQuery(): UseInfiniteQueryResult<Notification[]> 
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    enabled: useSession().isSignedIn,
   });
 }
 
