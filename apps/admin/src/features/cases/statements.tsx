@@ -1,4 +1,4 @@
-import { getOtherRole, type Role, shortenAddress } from '@tramo/domain';
+import { type Role, shortenAddress } from '@tramo/domain';
 import type { CaseDetail, Milestone, Party, Statement } from '@tramo/domain/schemas';
 import type { ReactNode } from 'react';
 import { CopyButton } from '../../components/copy-button.tsx';
@@ -66,16 +66,19 @@ function StatementCard({ role, kind, statement, author, isAltered }: StatementCa
   );
 }
 
-function describeMissingResponse({ status, dispute, reviewEndsAt }: Milestone): string | null {
+function describeMissingResponse({
+  status,
+  dispute,
+  disputeRespondent,
+  reviewEndsAt,
+}: Milestone): string | null {
   if (status === 'Delivered') {
     return reviewEndsAt && `The client has not answered. Review deadline: ${formatDateTime(reviewEndsAt)}.`;
   }
   if (dispute?.status !== 'Open') return null;
   if (!dispute.openedBy)
     return 'The milestone is disputed on the network, but Tramo has no record of by whom or why.';
-  const respondent = getOtherRole(dispute.openedBy);
-  const hasResponded = dispute.statements.some(({ authorRole }) => authorRole === respondent);
-  return hasResponded ? null : `The ${respondent} has not answered the dispute yet.`;
+  return disputeRespondent && `The ${disputeRespondent} has not answered the dispute yet.`;
 }
 
 export function Statements({ detail: { agreement, milestone } }: { detail: CaseDetail }): ReactNode {
