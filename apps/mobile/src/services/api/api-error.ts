@@ -1,5 +1,7 @@
 import { isAxiosError } from 'axios';
 
+/** The code of a request that got no response, or a response from something other than the server. */
+export const UNREACHABLE_CODE = 'unreachable';
 const UNREACHABLE_MESSAGE = 'We can’t reach Tramo right now. Check your connection and try again.';
 const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -32,7 +34,7 @@ export function createApiError(error: unknown): ApiError {
   const { code, message, fields } = response?.data ?? {};
   if (code && message) return new ApiError(status, { code, message, fields });
   // A response without the server's error body came from a proxy or a captive portal.
-  return new ApiError(status, { code: 'unreachable', message: UNREACHABLE_MESSAGE });
+  return new ApiError(status, { code: UNREACHABLE_CODE, message: UNREACHABLE_MESSAGE });
 }
 
 export function isTransientError(error: unknown): boolean {

@@ -3,7 +3,7 @@ import axios, { isCancel, type AxiosResponse, type InternalAxiosRequestConfig } 
 import { trackRequest, useConnectionStore } from '../../stores/connection-store';
 import { expireSession, useSessionStore } from '../../stores/session-store';
 import { getServices } from '../registry';
-import { createApiError } from './api-error';
+import { createApiError, UNREACHABLE_CODE } from './api-error';
 import { recordNetworkTime } from './network-time';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -44,7 +44,8 @@ async function handleFailure(failure: { config?: InternalAxiosRequestConfig }): 
   const request = failure.config;
   if (request) finishCallbacks.get(request)?.();
   const error = createApiError(failure);
-  if (!isCancel(failure)) useConnectionStore.setState({ isServerUnreachable: error.code === 'unreachable' });
+  if (!isCancel(failure))
+    useConnectionStore.setState({ isServerUnreachable: error.code === UNREACHABLE_CODE });
   // A request that was sent with an earlier token says nothing about the current session.
   const usedCurrentToken = request?.headers.Authorization === getRequestHeaders().Authorization;
   if (error.code === 'session_invalid' && usedCurrentToken) await expireSession();

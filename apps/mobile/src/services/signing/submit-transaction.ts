@@ -10,7 +10,7 @@ import {
   useSubmissionStore,
   type Submission,
 } from '../../stores/submission-store';
-import { ApiError } from '../api/api-error';
+import { ApiError, UNREACHABLE_CODE } from '../api/api-error';
 import { api } from '../api/client';
 import { getNetworkTime } from '../api/network-time';
 import { queryClient } from '../api/query-client';
@@ -63,10 +63,10 @@ export async function signRequest(
 }
 
 function isRefusal(error: unknown): error is ApiError {
-  // A status with the code "unreachable" comes from a proxy, which cannot know what the server did.
+  // A status with UNREACHABLE_CODE comes from a proxy, which cannot know what the server did.
   return (
     error instanceof ApiError &&
-    error.code !== 'unreachable' &&
+    error.code !== UNREACHABLE_CODE &&
     REFUSAL_STATUSES.some((status) => status === error.status)
   );
 }
