@@ -1,5 +1,6 @@
 import type { Role } from '@tramo/domain';
 import type { EntityManager } from 'typeorm';
+import { DECISION_JOB_PREFIX } from '../transactions/operator/operator-jobs.service.ts';
 
 export interface DuePayout {
   jobKey: string;
@@ -38,7 +39,8 @@ const DUE_PAYOUTS_SQL = `
   FROM milestones m
   JOIN agreements a ON a.id = m.agreement_id
   LEFT JOIN decisions decision ON decision.milestone_id = m.id
-  CROSS JOIN concat(CASE WHEN decision.outcome IS NULL THEN 'release:' ELSE 'resolve:' END, m.id) AS job_key
+  CROSS JOIN concat(CASE WHEN decision.outcome IS NULL THEN 'release:' ELSE '${DECISION_JOB_PREFIX}' END, m.id)
+    AS job_key
   LEFT JOIN payout_retries retry ON retry.milestone_id = m.id
   LEFT JOIN LATERAL (SELECT * FROM operator_jobs WHERE key = job_key ORDER BY id DESC LIMIT 1) job ON true
   WHERE (m.status = 'Disputed' OR (m.status = 'Delivered' AND m.review_ends_at <= $1))

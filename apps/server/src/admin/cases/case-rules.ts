@@ -1,9 +1,10 @@
 import { getMilestoneActions, isMilestoneSettled, ROLES } from '@tramo/domain';
 import type { Agreement, CaseDetail } from '@tramo/domain/schemas';
 import { ApiException } from '../../common/api.exception.ts';
+import { DECISION_JOB_PREFIX } from '../../transactions/operator/operator-jobs.service.ts';
 
 export function getDecisionJobKey(milestoneId: string): string {
-  return `resolve:${milestoneId}`;
+  return DECISION_JOB_PREFIX + milestoneId;
 }
 
 /** Drops the subaddress: "ana+work@example.com" is delivered to "ana@example.com". */

@@ -3,6 +3,9 @@ import { Any, EntityManager } from 'typeorm';
 import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import { OperatorJobEntity } from './operator-job.entity.ts';
 
+/** Precedes the milestone's id in the key of a decision's job. */
+export const DECISION_JOB_PREFIX = 'resolve:';
+
 export type NewOperatorJob = Pick<OperatorJobEntity, 'key' | 'request'>;
 
 /** The queue of the operator's own transactions. OperatorDispatcherService consumes it. */
