@@ -62,7 +62,7 @@ export class PayoutsService implements OnModuleInit {
     if (problem === 'superseded') return this.recordFailure(payout, null);
     if (!problem && payout.isFailureRecorded) return this.jobs.retryJob(payout.failedJobId, payout.jobKey);
     if (!payout.isFailureRecorded) {
-      this.logger.warn('Automatic release failed', { operatorJobId: payout.failedJobId, problem });
+      this.logger.warn('Payout failed', { operatorJobId: payout.failedJobId, problem });
     }
     return this.recordFailure(payout, problem ?? 'networkFailure');
   }

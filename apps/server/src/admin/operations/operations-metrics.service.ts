@@ -32,7 +32,7 @@ const GAUGES: ReportGauge[] = [
   },
   {
     name: 'tramo_failing_payouts',
-    help: 'Automatic releases whose last attempt failed.',
+    help: 'Automatic releases and decisions whose last attempt failed.',
     getValue: ({ failingPayoutCount }) => failingPayoutCount,
   },
 ];
